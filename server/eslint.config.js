@@ -1,0 +1,39 @@
+import js from '@eslint/js';
+import globals from 'globals';
+
+export default [
+  js.configs.recommended,
+  {
+    languageOptions: { globals: globals.nodeBuiltin },
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'func-style': ['error', 'declaration'],
+      'max-lines': ['error', 300],
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/dev/**', '**/test/**', '**/benchmarks/**'],
+              message:
+                'src/ must run with dev/, test/ and benchmarks/ deleted.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*Command.js'],
+    rules: { 'no-console': 'off' },
+  },
+];

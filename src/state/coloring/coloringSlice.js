@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const coloringSlice = createSlice({
+  name: 'coloring',
+  initialState: {},
+  reducers: {},
+});

@@ -71,3 +71,34 @@ export function drawUnion(layers) {
     drawWithoutOutline(layers),
   ];
 }
+
+/** Draws `layers` and their reflection across the line x = 0. */
+export function drawMirroredPair(layers) {
+  return [layers, drawGroup({ isMirrored: true }, layers)];
+}
+
+export function drawRadialCopies(copyCount, layers) {
+  return Array.from({ length: copyCount }, (_, index) =>
+    drawGroup({ rotation: (360 * index) / copyCount }, layers),
+  );
+}
+
+export function drawScallopedCircle(x, y, radius, fill, lobeCount = 9) {
+  const lobeRadius = (radius * 3.8) / (lobeCount + 3.8);
+  const innerRadius = radius - lobeRadius;
+  return drawGroup(
+    { x, y },
+    drawUnion([
+      drawCircle(0, 0, innerRadius, fill),
+      drawRadialCopies(
+        lobeCount,
+        drawCircle(0, -innerRadius, lobeRadius, fill),
+      ),
+    ]),
+  );
+}
+
+/** Fills everything below `edgePathData`, which must start left of the scene and end right of it. */
+export function drawAreaBelow(edgePathData, fill) {
+  return drawPath(`${edgePathData}V${SCENE_SIZE + 20}H-20Z`, fill);
+}

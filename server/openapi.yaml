@@ -11,6 +11,9 @@ paths:
     post:
       operationId: askQuestion
       summary: Answer one question with one card
+      description: >-
+        Repeating a questionId returns the same card, or 410 card_deleted after its deletion.
+        409 request_in_progress means that unfinished requests hold the remaining quota; retry it.
       security: [{}, { bearerAuth: [] }]
       requestBody:
         required: true
@@ -195,6 +198,7 @@ paths:
           in: query
           description: Comma-separated card ids
           explode: false
+          allowReserved: true
           schema:
             type: array
             minItems: 1
@@ -237,7 +241,7 @@ paths:
       security: [{ bearerAuth: [] }]
       responses:
         '200':
-          description: Every id, newest first
+          description: Every id. cardIds is newest first.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/CardIds' }
@@ -257,6 +261,7 @@ paths:
     put:
       operationId: submitReceipt
       summary: Verify a store receipt and update the tier
+      description: An expired receipt is 422 receipt_expired, unless the account holds that purchase, which then ends.
       security: [{ bearerAuth: [] }]
       requestBody:
         required: true
@@ -561,6 +566,7 @@ components:
           maxItems: 5
           items: { $ref: '#/components/schemas/CrashReport' }
     Account:
+      description: proExpiresAt and plan remain after a lapse. An operator's grant has no plan.
       type: object
       required: [userId, email, tier, proExpiresAt, plan]
       properties:

@@ -20,8 +20,8 @@ const RATE_LIMITS = {
     defaultCount: 600,
     windowSeconds: 3600,
   },
-  proQuestionsPerAccount: {
-    variable: 'RATE_LIMIT_PRO_QUESTIONS',
+  questionsPerAccount: {
+    variable: 'RATE_LIMIT_ACCOUNT_QUESTIONS',
     defaultCount: 100,
     windowSeconds: 600,
   },

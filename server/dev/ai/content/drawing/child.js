@@ -8,10 +8,13 @@ import {
   drawOutlinedStroke,
   drawPath,
   drawScallopedCircle,
+  drawWithoutOutline,
 } from './shapes.js';
 
 const PARTED_FRINGE =
   'M-83 2C-100 -116 100 -116 83 2Q30 -10 0 -48Q-30 -10 -83 2Z';
+const CURLY_HAIRLINE =
+  'M80 -20Q54 -14 42 -36Q20 -16 0 -38Q-20 -16 -42 -36Q-54 -14 -80 -20';
 
 export const CHILDREN = {
   withBuns: {
@@ -41,10 +44,12 @@ export const CHILDREN = {
   withCurls: {
     skinColor: '#D9A06F',
     backHair: drawScallopedCircle(0, -24, 104, COLORS.chestnut, 11),
-    frontHair: drawPath(
-      'M-78 -24Q-66 -80 0 -82T78 -24Q54 -14 42 -36Q20 -16 0 -38Q-20 -16 -42 -36Q-54 -14 -78 -24Z',
-      COLORS.chestnut,
-    ),
+    frontHair: [
+      drawWithoutOutline(
+        drawPath(`${CURLY_HAIRLINE}C-84 -112 84 -112 80 -20Z`, COLORS.chestnut),
+      ),
+      drawPath(CURLY_HAIRLINE),
+    ],
   },
 };
 

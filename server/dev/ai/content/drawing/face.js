@@ -31,20 +31,12 @@ const EXPRESSIONS = {
       drawPath('M-8 14h16l-8 10z', COLORS.pink),
     ],
   },
-  sneezing: {
-    eye: SQUEEZED_EYE,
-    mouth: [
-      drawEllipse(0, 12, 10, 7, COLORS.pink),
-      drawEllipse(0, 39, 14, 13, COLORS.red),
-    ],
-  },
+  sneezing: { eye: SQUEEZED_EYE, mouth: [] },
   gapToothed: {
     eye: OPEN_EYE,
     mouth: [
-      drawPath('M-36 19h72q-3 36-36 36t-36-36z', COLORS.red),
-      [-26, -13, 13].map(x =>
-        drawPath(`M${x} 19h13v10q0 4-4 4h-5q-4 0-4-4z`, COLORS.white),
-      ),
+      drawPath('M-34 20h68q-3 34-34 34t-34-34z', COLORS.red),
+      drawPath('M-34 20H0V34H-30ZM-14 20V34M14 20H34L30 34H14Z', COLORS.white),
     ],
   },
 };

@@ -1,10 +1,10 @@
 import { COLORS } from './colors.js';
 
-export const SCENE_SIZE = 1024;
-export const OUTLINE_WIDTH = 6;
+const SCENE_SIZE = 1024;
+const OUTLINE_WIDTH = 6;
 
 /** Every draw function returns SVG markup or nested arrays of it, back to front. */
-export function joinLayers(layers) {
+function joinLayers(layers) {
   return [layers].flat(Infinity).join('');
 }
 
@@ -45,7 +45,7 @@ export function drawRectangle(x, y, width, height, fill, cornerRadius = 0) {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${cornerRadius}" fill="${fill}"/>`;
 }
 
-export function drawStroke(pathData, width, color) {
+function drawStroke(pathData, width, color) {
   return `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}" style="vector-effect: none"/>`;
 }
 

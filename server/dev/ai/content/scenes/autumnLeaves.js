@@ -11,13 +11,13 @@ import { drawCloud } from '../drawing/sky.js';
 
 export function drawAutumnLeavesScene() {
   const tree = [
-    drawScallopedCircle(400, 190, 170, COLORS.yellow),
+    drawScallopedCircle(400, 200, 165, COLORS.yellow),
     drawScallopedCircle(640, 200, 170, COLORS.orange),
     drawScallopedCircle(245, 360, 165, COLORS.grass),
     drawScallopedCircle(780, 370, 165, COLORS.red),
     drawScallopedCircle(512, 370, 175, COLORS.lemon),
     drawPath(
-      'M420 870Q476 760 462 590Q400 500 290 430L310 398Q410 450 484 510L494 330H532L544 510Q620 450 716 410L732 444Q630 500 566 590Q552 760 610 870Q512 890 420 870Z',
+      'M420 870Q476 760 462 590Q400 500 290 420Q272 396 302 400Q410 450 484 510L500 340Q513 310 526 340L544 510Q620 450 720 410Q750 406 734 430Q630 500 566 590Q552 760 610 870Q512 890 420 870Z',
       COLORS.brown,
     ),
     drawEllipse(514, 660, 25, 38, COLORS.chestnut),

@@ -1,6 +1,7 @@
 import { CHILDREN, drawChild } from '../drawing/child.js';
 import { COLORS } from '../drawing/colors.js';
 import { drawEmoji } from '../drawing/emoji.js';
+import { drawFace } from '../drawing/face.js';
 import {
   drawFarHills,
   drawFlower,
@@ -14,10 +15,8 @@ import {
   drawCircle,
   drawGroup,
   drawPath,
-  drawRadialCopies,
 } from '../drawing/shapes.js';
 import { RAINBOW_COLORS, drawCloud, drawSun } from '../drawing/sky.js';
-import { drawArrow } from '../drawing/symbols.js';
 
 function drawSunbeam(transform) {
   return drawGroup(
@@ -31,32 +30,37 @@ function drawSunbeam(transform) {
   );
 }
 
-function drawScatteredLight(transform) {
+function drawScatteredRay(transform) {
   return drawGroup(transform, [
-    drawRadialCopies(5, drawArrow({ x: 50, y: 0, scale: 0.62 }, COLORS.blue)),
-    drawCircle(0, 0, 30, COLORS.white),
+    drawPath(
+      'M0 -15q30-28 60 0t60 0q20-16 40-8V-48L216 -2 154 32V8q-16-8-34 7q-30 28-60 0t-60 0Z',
+      COLORS.blue,
+    ),
+    drawCircle(0, 0, 27, COLORS.white),
   ]);
 }
 
 export function drawBlueSkyScene() {
   return [
     drawBackground(COLORS.sky),
-    drawCloud({ x: 880, y: 110, scale: 0.85 }),
-    drawSunbeam({ x: 130, y: 135, rotation: 39 }),
-    drawSun({ x: 180, y: 175, scale: 1.2 }),
-    drawScatteredLight({ x: 570, y: 190, rotation: 10 }),
-    drawScatteredLight({ x: 850, y: 370, rotation: -20 }),
-    drawScatteredLight({ x: 145, y: 480, scale: 0.9, rotation: 20 }),
+    drawCloud({ x: 850, y: 135, scale: 1.1 }),
+    drawFace({ x: 860, y: 135, scale: 0.7 }, 'sleeping'),
+    drawSunbeam({ x: 110, y: 115, rotation: 39 }),
+    drawSun({ x: 185, y: 180, scale: 1.25 }),
+    drawScatteredRay({ x: 420, y: 285, rotation: -50 }),
+    drawScatteredRay({ x: 590, y: 385, rotation: -38 }),
+    drawScatteredRay({ x: 765, y: 490, rotation: -28 }),
+    drawScatteredRay({ x: 325, y: 385, rotation: 158 }),
     drawFarHills(),
-    drawHouse({ x: 690, y: 800, scale: 0.7 }),
+    drawHouse({ x: 715, y: 800, scale: 0.8 }),
     drawNearHill(),
     drawTree({ x: 905, y: 900, scale: 0.95 }),
     drawChild(
-      { x: 370, y: 965, scale: 1.05 },
+      { x: 335, y: 975, scale: 1.1 },
       { child: CHILDREN.withBuns, shirtColor: COLORS.yellow, rightArm: 'up' },
     ),
-    drawEmoji({ x: 615, y: 905, scale: 0.9 }, 'dog'),
-    drawFlower({ x: 115, y: 860, scale: 0.9 }, COLORS.white),
-    drawGrassTuft({ x: 800, y: 980 }),
+    drawEmoji({ x: 585, y: 890 }, 'dog'),
+    drawFlower({ x: 105, y: 855 }, COLORS.white),
+    drawGrassTuft({ x: 790, y: 975 }),
   ];
 }

@@ -60,16 +60,16 @@ function drawAcacia(transform) {
 }
 
 export function drawElephantTrunkScene() {
+  const waterJet = drawPath(
+    'M345 385C340 270 270 230 200 310Q150 320 160 280Q100 270 134 226Q110 180 170 170C320 120 400 230 385 385Z',
+    COLORS.water,
+  );
   const spray = [
-    [352, 270, 165],
-    [300, 190, 135],
-    [205, 175, 90],
-    [120, 240, 35],
-    [255, 290, 95],
-    [175, 345, 30],
-    [80, 370, 10],
-    [225, 440, 5],
-    [125, 480, 0],
+    [75, 330, 25],
+    [135, 395, 10],
+    [235, 390, 0],
+    [75, 490, 5],
+    [190, 500, 0],
   ];
   return [
     drawBackground(COLORS.cream),
@@ -79,12 +79,13 @@ export function drawElephantTrunkScene() {
     drawAcacia({ x: 860, y: 600, scale: 1.1 }),
     drawAreaBelow('M-20 730Q500 650 1044 730', COLORS.sand),
     drawEllipse(470, 965, 420, 85, COLORS.water),
+    waterJet,
     drawElephant({ x: 705, y: 850, scale: 1.12 }, COLORS.gray),
     drawElephant(
       { x: 170, y: 850, scale: 0.52, isMirrored: true },
       COLORS.silver,
     ),
-    spray.map(([x, y, rotation]) => drawDrop({ x, y, rotation })),
+    spray.map(([x, y, rotation]) => drawDrop({ x, y, rotation }, COLORS.water)),
     drawRock({ x: 930, y: 965, scale: 0.85 }, COLORS.tan),
     drawPath('M250 955q30 20 60 0t60 0M530 975q30 20 60 0t60 0'),
   ];

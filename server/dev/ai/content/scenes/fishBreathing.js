@@ -14,7 +14,9 @@ import { drawArrow } from '../drawing/symbols.js';
 export function drawFishBreathingScene() {
   const fishWithGills = [
     drawFish({}, COLORS.orange, COLORS.yellow),
-    drawPath('M-32 -36Q4 0 -32 38Q-20 0 -32 -36Z', COLORS.red),
+    [-16, -25, -34].map(x =>
+      drawPath(`M${x} -26q24 26 0 52q8-26 0-52Z`, COLORS.blush),
+    ),
     drawPath('M2 4Q26 -14 40 -2Q38 22 2 4Z', COLORS.yellow),
     drawPath('M4 -40q10 8 0 16M24 -34q10 8 0 16M50 -18q10 8 0 16'),
   ];
@@ -26,7 +28,7 @@ export function drawFishBreathingScene() {
     drawSeaweed({ x: 925, y: 940, scale: 0.95 }, COLORS.teal),
     drawGroup({ x: 540, y: 470, scale: 3.3 }, fishWithGills),
     drawArrow({ x: 85, y: 505, scale: 1.1 }, COLORS.white),
-    drawArrow({ x: 490, y: 555, rotation: 48 }, COLORS.white),
+    drawArrow({ x: 515, y: 545, scale: 0.9, rotation: 28 }, COLORS.white),
     drawBubbles({ x: 120, y: 340 }),
     drawFish({ x: 850, y: 200, scale: 0.7 }, COLORS.pink, COLORS.violet),
     drawFish(

@@ -68,7 +68,7 @@ export function drawHoneyScene() {
   ];
   return [
     drawBackground(COLORS.sky),
-    drawCloud({ x: 170, y: 105, scale: 0.95 }),
+    drawCloud({ x: 150, y: 100, scale: 0.8 }),
     drawFarHills(),
     drawNearHill(),
     drawHoneycomb({ x: 780, y: 155 }),

@@ -33,8 +33,8 @@ function drawUmbrella(transform) {
 export function drawRainScene() {
   return [
     drawBackground(COLORS.ice),
-    drawCloud({ x: 520, y: 85, scale: 0.95 }),
-    drawCloud({ x: 215, y: 140, scale: 1.45 }, COLORS.silver),
+    drawCloud({ x: 515, y: 95, scale: 0.75 }),
+    drawCloud({ x: 215, y: 148, scale: 1.4 }, COLORS.silver),
     drawCloud({ x: 815, y: 150, scale: 1.45, isMirrored: true }, COLORS.silver),
     drawFace({ x: 225, y: 145, scale: 0.9 }, 'sleeping'),
     drawFace({ x: 805, y: 155, scale: 0.9 }),
@@ -46,7 +46,7 @@ export function drawRainScene() {
       [110, 450],
       [65, 590],
       [200, 570],
-      [510, 205],
+      [510, 200],
       [720, 310],
       [835, 330],
       [950, 300],

@@ -38,8 +38,8 @@ export function drawRainbowScene() {
     drawBackground(COLORS.ice),
     drawSun({ x: 140, y: 140, scale: 0.95 }),
     drawGroup({ x: 512, y: 715 }, RAINBOW_COLORS.map(drawRainbowBand)),
-    drawCloud({ x: 810, y: 120, scale: 1.3 }, COLORS.silver),
-    drawFace({ x: 820, y: 125, scale: 0.8 }),
+    drawCloud({ x: 810, y: 130, scale: 1.2 }, COLORS.silver),
+    drawFace({ x: 820, y: 132, scale: 0.8 }),
     [
       [720, 245],
       [820, 270],
@@ -57,7 +57,7 @@ export function drawRainbowScene() {
       { x: 512, y: 962 },
       {
         child: CHILDREN.withCurls,
-        shirtColor: COLORS.yellow,
+        shirtColor: COLORS.pink,
         leftArm: 'up',
         rightArm: 'up',
       },

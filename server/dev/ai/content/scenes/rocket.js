@@ -16,7 +16,6 @@ import {
   drawMirroredPair,
   drawPath,
   drawScallopedCircle,
-  drawUnion,
 } from '../drawing/shapes.js';
 import { drawCloud, drawSparkle, drawStar } from '../drawing/sky.js';
 
@@ -36,11 +35,7 @@ function drawRocket(transform) {
     drawPath('M-108 110Q0 134 108 110L96 156Q0 180 -96 156Z', COLORS.teal),
     drawCircle(0, -35, 92, COLORS.yellow),
     drawCircle(0, -35, 70, COLORS.ice),
-    drawChildHead(
-      { x: 0, y: -27, scale: 0.56 },
-      CHILDREN.withShortHair,
-      'laughing',
-    ),
+    drawChildHead({ x: 0, y: -32, scale: 0.54 }, CHILDREN.withBob, 'laughing'),
   ]);
 }
 
@@ -67,10 +62,8 @@ export function drawRocketScene() {
     drawHouse({ x: 870, y: 820, scale: 0.6 }),
     drawNearHill(),
     drawRocket({ x: 545, y: 385, scale: 1.08, rotation: 16 }),
-    drawUnion(
-      exhaustClouds.map(([x, y, radius]) =>
-        drawScallopedCircle(x, y, radius, COLORS.white, 7),
-      ),
+    exhaustClouds.map(([x, y, radius]) =>
+      drawScallopedCircle(x, y, radius, COLORS.white, 7),
     ),
     drawGrassTuft({ x: 890, y: 965 }),
   ];

@@ -1,18 +1,33 @@
 import { COLORS } from '../drawing/colors.js';
+import { drawFace } from '../drawing/face.js';
 import { drawFirTree, drawRock } from '../drawing/scenery.js';
 import { drawFish, drawWaves } from '../drawing/sea.js';
 import {
   drawAreaBelow,
   drawBackground,
+  drawCircle,
   drawGroup,
   drawPath,
+  drawRectangle,
 } from '../drawing/shapes.js';
 import { drawCloud, drawDrop, drawSun } from '../drawing/sky.js';
 
-function drawSaltCrystal(transform) {
+function drawSaltGrain([x, y]) {
+  return drawGroup(
+    { x, y, rotation: 45 },
+    drawRectangle(-15, -15, 30, 30, COLORS.white, 5),
+  );
+}
+
+function drawSaltShaker(transform) {
   return drawGroup(transform, [
-    drawPath('M0 -42L38 -22V22L0 42 -38 22V-22Z', COLORS.white),
-    drawPath('M-38 -22L0 -2 38 -22M0 -2V42'),
+    drawPath(
+      'M-46 -60H46L68 76Q70 100 46 100H-46Q-70 100 -68 76Z',
+      COLORS.white,
+    ),
+    drawPath('M-52 -54C-60 -130 60 -130 52 -54Z', COLORS.silver),
+    [-22, 0, 22].map(x => drawCircle(x, -84, 2, COLORS.ink)),
+    drawFace({ y: 20, scale: 0.75 }),
   ]);
 }
 
@@ -38,10 +53,23 @@ export function drawSaltySeaScene() {
     'M196 390C150 470 250 490 180 570S200 700 190 790H500C440 660 290 660 300 590S200 470 196 390Z',
     COLORS.water,
   );
+  const saltGrains = [
+    [235, 585],
+    [225, 675],
+    [325, 705],
+    [290, 825],
+    [370, 900],
+    [170, 860],
+    [255, 945],
+    [75, 935],
+    [690, 965],
+    [670, 820],
+    [960, 965],
+  ];
   return [
     drawBackground(COLORS.ice),
     drawSun({ x: 850, y: 160 }),
-    drawCloud({ x: 250, y: 110, scale: 1.2 }, COLORS.silver),
+    drawCloud({ x: 250, y: 120, scale: 1.1 }, COLORS.silver),
     [
       [110, 235],
       [270, 240],
@@ -56,12 +84,8 @@ export function drawSaltySeaScene() {
     drawRock({ x: 470, y: 640, scale: 0.75 }),
     drawSailboat({ x: 820, y: 650, scale: 1.05 }),
     drawWaves(745, COLORS.water),
-    drawSaltCrystal({ x: 238, y: 590, scale: 0.7, rotation: 15 }),
-    drawSaltCrystal({ x: 290, y: 700, scale: 0.9, rotation: -12 }),
-    drawSaltCrystal({ x: 370, y: 860, scale: 1.4, rotation: 12 }),
-    drawSaltCrystal({ x: 130, y: 900, scale: 1.3, rotation: -15 }),
-    drawSaltCrystal({ x: 550, y: 940, scale: 1.2, rotation: -8 }),
-    drawSaltCrystal({ x: 935, y: 925, scale: 1.3, rotation: 15 }),
-    drawFish({ x: 720, y: 875, scale: 0.9 }, COLORS.orange, COLORS.yellow),
+    saltGrains.map(drawSaltGrain),
+    drawSaltShaker({ x: 520, y: 900, scale: 0.92, rotation: 14 }),
+    drawFish({ x: 820, y: 875, scale: 0.9 }, COLORS.orange, COLORS.yellow),
   ];
 }

@@ -8,7 +8,7 @@ import {
   drawEllipse,
   drawGroup,
   drawMirroredPair,
-  drawOutlinedStroke,
+  drawPath,
   drawRadialCopies,
   drawRectangle,
 } from '../drawing/shapes.js';
@@ -24,9 +24,8 @@ function drawSeed(transform, expression) {
 function drawRoots(transform) {
   return drawGroup(
     transform,
-    drawOutlinedStroke(
-      'M0 0q-12 70 4 150M-3 30q-40 10-58 56M-4 56q44 6 62 54',
-      12,
+    drawPath(
+      'M-11 0L-12 22Q-50 26 -68 66Q-40 44 -12 44L-10 76Q-36 88 -42 122Q-26 102 -8 98Q-8 130 6 156Q6 126 10 108Q30 112 42 134Q38 98 11 86L12 58Q44 60 66 90Q54 44 12 36L11 0Z',
       COLORS.cream,
     ),
   );

@@ -22,7 +22,7 @@ function drawBedWithChild(transform) {
     ]),
     drawRectangle(-215, -390, 430, 190, COLORS.white, 70),
     drawChildHead(
-      { x: -55, y: -325, scale: 1.25, rotation: -10 },
+      { x: -55, y: -335, scale: 1.25, rotation: -10 },
       CHILDREN.withCurls,
       'sleeping',
     ),
@@ -47,7 +47,7 @@ export function drawSleepScene() {
     COLORS.lemon,
   );
   const dreamBubble = [
-    drawScallopedCircle(790, 200, 185, COLORS.white, 10),
+    drawScallopedCircle(790, 205, 180, COLORS.white, 10),
     drawCircle(615, 360, 28, COLORS.white),
     drawEmoji({ x: 790, y: 200, scale: 1.15 }, 'rocket'),
     drawStar({ x: 705, y: 135, scale: 0.6 }),

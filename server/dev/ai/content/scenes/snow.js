@@ -18,7 +18,7 @@ import {
 
 function drawSnowflake(transform) {
   const arm = drawPath(
-    'M-11 0V-42L-36 -62 -25 -77 -11 -66V-88L0 -102 11 -88V-66L25 -77 36 -62 11 -42V0Z',
+    'M-8 0V-54L-27 -70 -18 -81 -8 -73V-94L0 -104 8 -94V-73L18 -81 27 -70 8 -54V0Z',
     COLORS.white,
   );
   return drawGroup(
@@ -46,7 +46,7 @@ function drawSnowman(transform) {
     drawRectangle(-88, -335, 176, 52, COLORS.red, 26),
     drawEllipse(0, -385, 88, 78, COLORS.white),
     drawFace({ x: 0, y: -380, scale: 1.05 }),
-    drawPath('M0 -378L-58 -362 0 -356Q12 -367 0 -378Z', COLORS.orange),
+    drawPath('M0 -378L-52 -352 2 -360Q12 -370 0 -378Z', COLORS.orange),
     drawBobbleHat({ x: 6, y: -442, rotation: 6 }, COLORS.teal),
     [-240, -185, -85].map(y => drawCircle(-6, y, 16, COLORS.violet)),
   ]);
@@ -66,7 +66,6 @@ export function drawSnowScene() {
       [620, 315],
       [950, 430],
       [60, 55],
-      [330, 460],
     ].map(([x, y]) => drawCircle(x, y, 19, COLORS.white)),
     drawFarHills(COLORS.ice),
     drawFirTree({ x: 95, y: 745, scale: 0.95 }, COLORS.teal),

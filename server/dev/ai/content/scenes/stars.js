@@ -10,11 +10,11 @@ import {
   drawPath,
   drawRadialCopies,
 } from '../drawing/shapes.js';
-import { drawDrop, drawSparkle, drawStar } from '../drawing/sky.js';
+import { drawSparkle, drawStar } from '../drawing/sky.js';
 
 function drawTwinklingStar(transform) {
   return drawGroup(transform, [
-    drawRadialCopies(5, drawDrop({ x: 0, y: 108, scale: 0.6 }, COLORS.white)),
+    drawRadialCopies(5, drawSparkle({ y: 112, scale: 0.65 })),
     drawStar({ scale: 2.4 }),
     drawFace({ y: -6, scale: 0.72 }),
   ]);

@@ -1,11 +1,12 @@
 import { CHILDREN, drawChildHead } from '../drawing/child.js';
 import { COLORS } from '../drawing/colors.js';
-import { drawEmoji } from '../drawing/emoji.js';
 import { drawFace } from '../drawing/face.js';
+import { drawBird } from '../drawing/scenery.js';
 import {
   drawAreaBelow,
   drawBackground,
   drawCircle,
+  drawEllipse,
   drawGroup,
   drawOutlinedStroke,
   drawPath,
@@ -41,6 +42,7 @@ export function drawTeethScene() {
   const toothbrushCup = [
     drawGroup({ x: 880, y: 800, rotation: 8 }, [
       drawRectangle(-58, -240, 50, 84, COLORS.white, 10),
+      drawPath('M-58 -212h30M-58 -184h30'),
       drawRectangle(-14, -250, 30, 280, COLORS.red, 15),
     ]),
     drawPath('M800 760H950L932 930H818Z', COLORS.violet),
@@ -49,8 +51,8 @@ export function drawTeethScene() {
   return [
     drawBackground(COLORS.mint),
     wallTiles,
-    drawScallopedCircle(810, 230, 200, COLORS.lemon, 14),
-    drawTooth({ x: 810, y: 222, scale: 1.25, rotation: 8 }),
+    drawScallopedCircle(805, 230, 195, COLORS.lemon, 14),
+    drawTooth({ x: 805, y: 222, scale: 1.25, rotation: 8 }),
     drawSparkle({ x: 560, y: 90, scale: 1.2 }),
     drawSparkle({ x: 85, y: 95, scale: 1.2 }),
     drawOutlinedStroke('M450 720Q630 830 660 660', 76, COLORS.orange),
@@ -61,11 +63,12 @@ export function drawTeethScene() {
       child,
       'gapToothed',
     ),
-    drawCircle(660, 650, 50, child.skinColor),
-    drawTooth({ x: 662, y: 555, scale: 0.6, rotation: -6 }),
+    drawCircle(662, 655, 50, child.skinColor),
+    drawTooth({ x: 664, y: 565, scale: 0.62, rotation: -6 }),
+    drawEllipse(626, 628, 20, 28, child.skinColor),
     drawAreaBelow('M-20 856H1044', COLORS.cream),
     drawAreaBelow('M-20 975H1044', COLORS.tan),
     toothbrushCup,
-    drawEmoji({ x: 120, y: 880, scale: 0.8, isMirrored: true }, 'duck'),
+    drawBird({ x: 130, y: 945, scale: 1.05, isMirrored: true }, COLORS.yellow),
   ];
 }

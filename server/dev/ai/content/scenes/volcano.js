@@ -5,33 +5,23 @@ import { drawWaves } from '../drawing/sea.js';
 import {
   drawAreaBelow,
   drawBackground,
-  drawEllipse,
+  drawCircle,
   drawPath,
-  drawScallopedCircle,
-  drawUnion,
 } from '../drawing/shapes.js';
 import { drawCloud, drawDrop, drawSun } from '../drawing/sky.js';
 
 export function drawVolcanoScene() {
-  const ashCloud = drawUnion(
-    [
-      [390, 135, 95],
-      [640, 130, 100],
-      [512, 115, 105],
-    ].map(([x, y, radius]) =>
-      drawScallopedCircle(x, y, radius, COLORS.silver, 7),
-    ),
-  );
+  const ashCloud = drawCloud({ x: 505, y: 165, scale: 1.65 }, COLORS.silver);
   const lavaFountain = drawPath(
-    'M460 360Q440 270 380 230Q450 220 480 270Q480 200 512 160Q546 200 546 270Q580 220 646 230Q584 270 566 360Z',
+    'M470 360Q450 300 400 280C370 240 440 210 482 276C460 160 564 160 542 276C584 210 654 240 624 280Q574 300 554 360Z',
     COLORS.yellow,
   );
   const cone = drawPath(
-    'M90 780Q330 620 420 340H604Q694 620 934 780Z',
+    'M90 780Q330 620 424 350H600Q694 620 934 780Z',
     COLORS.tan,
   );
   const magmaChamber = drawPath(
-    'M486 400V820C400 830 300 850 300 915S420 995 512 995S724 980 724 915S624 830 538 820V400Z',
+    'M490 400C470 540 500 620 478 740C470 860 330 820 320 910C316 980 420 995 512 995S716 985 706 905C696 830 556 860 548 740C560 620 530 540 540 400Z',
     COLORS.orange,
   );
   const lavaFlow = drawPath(
@@ -55,7 +45,12 @@ export function drawVolcanoScene() {
     drawAreaBelow('M-20 800Q200 780 512 805T1044 795', COLORS.sand),
     drawAreaBelow('M-20 900Q200 860 512 900T1044 890', COLORS.brown),
     magmaChamber,
-    drawEllipse(512, 918, 130, 42, COLORS.yellow),
+    [
+      [410, 922, 30],
+      [515, 880, 24],
+      [530, 952, 20],
+      [618, 918, 28],
+    ].map(([x, y, radius]) => drawCircle(x, y, radius, COLORS.yellow)),
     lavaFlow,
     drawRock({ x: 130, y: 985, scale: 0.75 }),
     drawRock({ x: 880, y: 995, scale: 0.7 }),

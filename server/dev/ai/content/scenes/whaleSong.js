@@ -55,14 +55,14 @@ function drawMusicNote(transform, fill) {
 export function drawWhaleSongScene() {
   return [
     drawBackground(COLORS.cream),
-    drawSun({ x: 850, y: 125, scale: 0.85 }),
+    drawSun({ x: 860, y: 88, scale: 0.58 }),
     drawCloud({ x: 220, y: 85, scale: 0.75 }),
     drawWaves(165, COLORS.water),
     drawSeabed(),
     drawSeaweed({ x: 925, y: 960, scale: 0.85 }),
     drawWhale({ x: 565, y: 555, scale: 1.05 }, COLORS.blue),
     drawWhale(
-      { x: 190, y: 775, scale: 0.36, rotation: -10, isMirrored: true },
+      { x: 215, y: 770, scale: 0.42, rotation: -10, isMirrored: true },
       COLORS.violet,
     ),
     drawSoundWaves({ x: 180, y: 530, scale: 1.2, rotation: 185 }),

@@ -1,8 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+// require caches each JSON file, so a lookup does not read the disk again.
+const require = createRequire(import.meta.url);
 
 export function getCannedCard(catalogId, language) {
-  const fileUrl = new URL(`./cards/${catalogId}.json`, import.meta.url);
-  const card = JSON.parse(readFileSync(fileUrl, 'utf8'));
+  const card = require(`./cards/${catalogId}.json`);
   if (!card[language]) {
     throw new Error(
       `No canned card for catalogId "${catalogId}" in language "${language}"`,

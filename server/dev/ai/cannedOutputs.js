@@ -1,5 +1,6 @@
 import { AGE_BANDS } from '../../src/ai/ageBands.js';
 import { fitSentences } from '../../src/ai/cardBody.js';
+import { LANGUAGES } from '../../src/ai/languages.js';
 import {
   CATALOG_QUESTIONS,
   findCatalogQuestion,
@@ -8,7 +9,6 @@ import { getCannedCard } from './content/cannedCards.js';
 
 const SAMPLE_ID = 'sample';
 const CARD_IDS = [SAMPLE_ID, ...CATALOG_QUESTIONS.map(({ id }) => id)];
-const LANGUAGES = ['en', 'de', 'es'];
 
 export function buildCardTextOutput({ question, language, ageBand }) {
   const card = getCannedCard(

@@ -3,9 +3,9 @@ const STATEMENT_END_PATTERN = /(?<![.?])[.!]["'”“’‘»«)]*$/u;
 // Each phrase addresses the reader on the app's behalf. "Ask a grown-up" is
 // advice that a card must be able to give, so "ask" alone is not enough.
 const INVITATION_PHRASES = [
-  'ask (?:me|us|away|another question|more questions|(?:about )?(?:anything|something) else)',
+  'ask (?:me|us|away|another question|more|again|(?:about )?(?:anything|something) else)',
   'let (?:me|us) know',
-  'keep (?:on )?asking',
+  '^keep (?:on )?asking',
   'your next question',
   'come back (?:\\p{L}+ )?(?:to (?:ask|learn)|and ask|for more (?:facts|questions|answers))',
   '(?:want|like) to (?:know|learn|hear|find out)[^.!?]{0,80}\\?',

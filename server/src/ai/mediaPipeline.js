@@ -9,14 +9,15 @@ export async function generateApprovedImage(
   aiClient,
   { imagePrompt, age, signal },
 ) {
-  // Encoding comes first so that moderation sees the exact bytes that are served.
-  const image = await catchRefusal(
-    aiClient.generateImage({ imagePrompt, signal }).then(encodeCardImage),
+  const generatedBytes = await catchRefusal(
+    aiClient.generateImage({ imagePrompt, signal }),
     null,
   );
-  if (!image) {
+  if (!generatedBytes) {
     return null;
   }
+  // Encoding comes first so that moderation sees the bytes that are served.
+  const image = await encodeCardImage(generatedBytes);
   const verdict = await aiClient.moderateImage({
     imageBytes: image.bytes,
     age,
@@ -26,13 +27,12 @@ export async function generateApprovedImage(
 }
 
 /** Resolves and throws as generateApprovedImage does. */
-export function generateCardSpeech(aiClient, { title, body, signal }) {
+export async function generateCardSpeech(aiClient, { title, body, signal }) {
   // Without punctuation, a voice reads the title and the body as one sentence.
   const separator = /[.!?…]$/.test(title) ? ' ' : '. ';
-  return catchRefusal(
-    aiClient
-      .generateSpeech({ text: title + separator + body, signal })
-      .then(parseAudio),
+  const speech = await catchRefusal(
+    aiClient.generateSpeech({ text: title + separator + body, signal }),
     null,
   );
+  return speech && parseAudio(speech.bytes);
 }

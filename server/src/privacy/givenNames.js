@@ -1,6 +1,8 @@
+import { buildAlternation } from './patternMatching.js';
+
 // Common given names in the three languages, folded. Names that can follow
 // "I am" as an ordinary word (Christian, Frank, Linda, Blanca) are left out.
-export const GIVEN_NAMES = `
+export const GIVEN_NAME = buildAlternation(`
   aaron abigail adam adrian adriana ahmed aiden aisha aitana alba alberto alejandra
   alejandro alex alexander alfie ali alice alicia alvaro amelia amelie amir amy ana
   andrea andres andrew anna anton antonio archie aria arthur ava bella ben benjamin
@@ -24,4 +26,4 @@ export const GIVEN_NAMES = `
   regina renata riley robert rodrigo rosie ruby ryan sam samuel santiago sara sarah
   scarlett sebastian sergio sienna simon sofia sophia sophie theo theodore thiago
   thomas tim toby tom tomas tommy tyler valentina valeria victor victoria violet
-  william willow ximena yusuf zara zoe`;
+  william willow ximena yusuf zara zoe`);

@@ -3,45 +3,55 @@ import {
   compilePattern,
   findRanges,
   foldText,
-  WORD_END,
 } from './patternMatching.js';
 
 const { raw } = String;
 
-// In "hola.de donde" and "kalt.es ist", a sentence starts after a missing space.
-const SENTENCE_CONTINUATION = buildAlternation(`
-  que donde quien cuant[oa]s? verdad cierto posible normal mal[oa] buen[oa]
-  gibt regnet schneit tut war`);
-const TOP_LEVEL_DOMAIN = `(?:${buildAlternation(`
+const TOP_LEVEL_DOMAIN = buildAlternation(`
   com net org edu gov info io app tv gg ly xyz dev eu uk ie ca au nz ch mx ar cl co
-  example test`)}|(?!es (?:ist|una?|el|la) )(?:de|es)(?! ${SENTENCE_CONTINUATION}${WORD_END})|(?:at|me|us|be)(?! ))`;
+  example test`);
+
+// These also start a sentence after a missing space: "hola.de donde viene".
+const WORD_LIKE_DOMAIN = '(?:de|es|at|me|us|be)';
+const SENTENCE_START = `(?:${[
+  'de (?:que|donde|quien|cuant[oa]s?|verdad)',
+  'es (?:ist|gibt|regnet|schneit|tut|war|verdad|cierto|posible|normal|malo|una?|el|la)',
+  '(?:at|me|us|be) [a-z]{1,20}',
+].join('|')})`;
+
 const MAIL_PROVIDER = buildAlternation(
   'gmail googlemail hotmail outlook yahoo icloud gmx t-online',
 );
-const DOMAIN_LABEL = raw`[\p{L}\p{N}-]{1,63}`;
+const DOMAIN_LABEL = raw`[\w-]{1,63}`;
 const SPELLED_DOT = ' (?:dot|punkt|punto) ';
 const DOT = raw`(?: ?\. ?|${SPELLED_DOT})`;
 const SPELLED_AT = raw`(?: ?@ ?| (?:at|arroba) | ?[(\[]at[)\]] ?)`;
-const LOCAL_PART = raw`[\p{L}\p{N}][\p{L}\p{N}._%+'-]{0,63}`;
+const LOCAL_PART = raw`\w[\w.%+'-]{0,63}`;
 
 const URL_PATTERNS = [
-  compilePattern(raw`(?:https?://|www\.)[\p{L}\p{N}]\S*`),
-  compilePattern(raw`(?:${DOMAIN_LABEL}\.){1,4}${TOP_LEVEL_DOMAIN}(?:/\S*)?`),
+  compilePattern(raw`(?:https?://|www\.)\w\S*`),
+  compilePattern(
+    raw`(?:${DOMAIN_LABEL}\.){1,4}(?:${TOP_LEVEL_DOMAIN}|(?!${SENTENCE_START}\b)${WORD_LIKE_DOMAIN})(?:/\S*)?`,
+  ),
 ];
 
 const ACCOUNT_PATTERNS = [
-  compilePattern(raw`${LOCAL_PART}@[\p{L}\p{N}][\p{L}\p{N}.-]{1,255}`),
+  compilePattern(raw`${LOCAL_PART}@\w[\w.-]{1,255}`),
   // "kim dot test at example dot com", "kim at gmail"
   compilePattern(
     `(?!(?:look|is|are) at )${LOCAL_PART}(?:${SPELLED_DOT}${DOMAIN_LABEL}){0,2}${SPELLED_AT}`,
-    `(?:(?:${DOMAIN_LABEL}${DOT}){1,3}${TOP_LEVEL_DOMAIN}|${MAIL_PROVIDER})`,
+    `(?:(?:${DOMAIN_LABEL}${DOT}){1,3}(?:${TOP_LEVEL_DOMAIN}|${WORD_LIKE_DOMAIN})|${MAIL_PROVIDER})`,
   ),
-  compilePattern(raw`@[\p{L}\p{N}_.]{2,64}`),
+  // "my email is kim t at example dot com"
+  compilePattern(
+    `(?:e-?mail|mail|correo)(?: address)? (?:is|ist|es) (?<value>${LOCAL_PART}(?: ${LOCAL_PART}){1,2})${SPELLED_AT}${DOMAIN_LABEL}`,
+  ),
+  compilePattern(raw`@[\w.]{2,64}`),
   // "my roblox username is kim_2018"
   compilePattern(
-    raw`(?:my|meine?|mi) (?:\p{L}{1,12} )?`,
+    raw`(?:my|meine?|mi) (?:[a-z]{1,12} )?`,
     '(?:user ?name|gamer ?tag|password|(?:be)?nutzername|passwort|(?:nombre de )?usuario|contrasena)',
-    raw`(?: (?:on|for|bei|de|en) \p{L}{1,12})? (?:is|ist|es):? (?<value>\S{4,64})`,
+    raw`(?: (?:on|for|bei|de|en) [a-z]{1,12})? (?:is|ist|es):? (?<value>\S{4,64})`,
   ),
 ];
 

@@ -1,15 +1,24 @@
-export const WORD_START = String.raw`(?<![\p{L}\p{N}])`;
-export const WORD_END = String.raw`(?![\p{L}\p{N}])`;
+function foldCodeUnit(codeUnit) {
+  const [baseCharacter] = codeUnit.normalize('NFKD');
+  if (/[ -~]/.test(baseCharacter)) {
+    return baseCharacter;
+  }
+  // Patterns only need to tell other letters from other symbols.
+  return /\p{L}/u.test(baseCharacter) ? 'z' : '~';
+}
 
 /**
- * Lowercases text and removes accents and typographic punctuation. The length
- * is preserved, so an index into the result is also an index into text.
+ * Converts text to lowercase ASCII, so that "Straße" is "strase" and "Niño" is
+ * "nino". An index into the result is also an index into text.
  */
 export function foldText(text) {
   return text
     .replace(/[’‘´`ʼ]/g, "'")
+    .replace(/[“”„«»]/g, '"')
     .replace(/[‐-―]/g, '-')
-    .replace(/[^ -~]/g, codeUnit => codeUnit.normalize('NFKD')[0])
+    .replace(/[×÷]/g, '*')
+    .replace(/[ßẞ]/g, 's')
+    .replace(/[^ -~]/g, foldCodeUnit)
     .toLowerCase();
 }
 
@@ -19,16 +28,24 @@ export function buildAlternation(...wordLists) {
 }
 
 /**
- * Compiles a whole-word pattern for folded text. To keep matching linear, an
- * unbounded quantifier may appear only at the end of a pattern.
+ * Compiles a whole-word pattern for folded text, in which a space matches any
+ * white space. To keep matching linear, an unbounded quantifier may appear only
+ * at the end of a pattern.
  */
 export function compilePattern(...sources) {
-  return new RegExp(`${WORD_START}(?:${sources.join('')})${WORD_END}`, 'dgu');
+  const source = sources.join('').replaceAll(' ', '\\s');
+  return new RegExp(`(?<!\\w)(?:${source})(?!\\w)`, 'dg');
 }
 
 /** Returns [start, end] of each match's `value` group, or of the whole match. */
 export function findRanges(foldedText, patterns) {
-  return patterns
-    .flatMap(pattern => [...foldedText.matchAll(pattern)])
-    .map(({ indices }) => indices.groups?.value ?? indices[0]);
+  const ranges = [];
+  for (const pattern of patterns) {
+    // matchAll would copy the pattern, which costs more than matching it.
+    let match;
+    while ((match = pattern.exec(foldedText))) {
+      ranges.push(match.indices.groups?.value ?? match.indices[0]);
+    }
+  }
+  return ranges;
 }

@@ -1,69 +1,93 @@
-import { GIVEN_NAMES } from './givenNames.js';
+import { GIVEN_NAME } from './givenNames.js';
 import {
   buildAlternation,
   compilePattern,
   findRanges,
-  WORD_END,
-  WORD_START,
 } from './patternMatching.js';
-import { CONTENT_WORD, NAME_PARTICLE, RELATIVE_WORDS } from './stopWords.js';
+import { CONTENT_WORD, PROPER_NAME, RELATIVE } from './stopWords.js';
 
 const { raw } = String;
 
 // The app has already replaced the child's given name, but not the surname.
 const CHILD_PLACEHOLDER = '(?:the child|das kind|el nino)';
 
-// "my name is hard to spell", "wenn ich heiße Suppe esse"
-const NON_NAME_WORD = buildAlternation(`
+// "my name is hard to spell", "my name is Irish"
+const NAME_DESCRIPTION = buildAlternation(`
   long longer short shorter hard easy difficult different weird funny silly boring
-  rare common popular special important pronounced backwards
-  lang kurz schwer selten komisch suppe milch schokolade sachen getranke luft ohren
-  hande fuße largo corto raro dificil comun diferente asi igual`);
-const NAME_START = `(?!${NON_NAME_WORD}${WORD_END})(?:${CONTENT_WORD}|will|may|can|al)`;
-const NAME_REMAINDER = raw`(?:(?:(?<= \p{L}| mrs?| ms)\.)? (?:${NAME_PARTICLE})?${CONTENT_WORD}){0,3}`;
-const SURNAME = `(?:${NAME_PARTICLE})?${CONTENT_WORD}${NAME_REMAINDER}`;
+  rare common popular special important pronounced backwards english german spanish
+  french italian irish welsh greek latin arabic chinese japanese
+  lang kurz schwer selten komisch largo corto raro dificil comun diferente asi igual`);
+const STOP_WORD_NAME = '(?:will|may|can|al|ella)';
+const FULL_NAME = raw`(?!${NAME_DESCRIPTION}\b)(?:${PROPER_NAME}|${STOP_WORD_NAME}(?: ${PROPER_NAME})?)`;
+const COMMON_FULL_NAME = raw`(?=${GIVEN_NAME}\b(?!'))${FULL_NAME}`;
 
-const RELATIVE = raw`(?:\p{L}{1,10} )?${buildAlternation(RELATIVE_WORDS)}`;
+const DESCRIBED_RELATIVE = `(?:[a-z]{1,10} )?${RELATIVE}`;
+const ENGLISH_NAME_NOUN =
+  '(?:(?:full|real|whole|first|middle|last|second|family) ?|sur|nick)?(?:name|naem|nam)';
+const GERMAN_NAME_NOUN =
+  '(?:voller |ganzer |richtiger |vor|nach|familien|spitz)?nah?me';
+
+// After a verb or "wenn", "ich heiße" continues "... hot soup".
+const GERMAN_ADJECTIVE_PREFIX = buildAlternation(
+  'wenn darf kann soll muss mag habe? bekomme kriege esse trinke',
+);
+
 const EXPLICIT_INTRODUCTION = `(?:${[
-  `m[yi] (?:${RELATIVE}(?:'?s)? )?(?:(?:full|real|whole|first|middle|last|second|family) ?|sur|nick)?(?:name|naem|nam)(?: is| iz|'?s|(?=:))`,
-  `(?:i am|i'?m|my ${RELATIVE} is) (?:called|named)`,
-  `(?<!${WORD_START}(?:wenn|darf|kann|soll|mag|habe|bekomme) )ich hei(?:ß|ss?)e?`,
-  'mein (?:(?:voller|ganzer|richtiger) )?(?:vor|nach|familien|spitz)?nah?me(?: ist?| lautet|(?=:))',
-  `meine? ${RELATIVE} hei(?:ß|ss?)t`,
-  'mit nachnamen(?: hei(?:ß|ss?)e ich)?',
-  'me (?:llamo|yamo|apellido)',
-  'mis? (?:nombre(?: completo)?|apellidos?)(?: es| son|(?=:))',
-  `mi ${RELATIVE} se llama`,
-].join('|')}):?`;
+  `m[yi] (?:${DESCRIBED_RELATIVE}(?:'?s)? )?${ENGLISH_NAME_NOUN}(?: i[sz]|'?s|:)`,
+  `(?:i am|i'?m|my ${DESCRIBED_RELATIVE} is) (?:called|named)`,
+  raw`(?<!\b${GERMAN_ADJECTIVE_PREFIX} )ich heiss?e?`,
+  raw`(?:\d\d?|jahre|alt) und heiss?e?`,
+  `mein ${GERMAN_NAME_NOUN}(?: ist?| lautet|:)`,
+  `meine? ${DESCRIBED_RELATIVE} heiss?t`,
+  'mit nachnamen(?: heiss?e ich)?',
+  'me ?(?:llamo|yamo|apellido)',
+  'mis? (?:nombre(?: completo)?|apellidos?)(?: es| son|:)',
+  `mi ${DESCRIBED_RELATIVE} se llama`,
+].join('|')})[,:]?`;
 
-// These introduce a state or a nationality more often than a name.
-const AMBIGUOUS_INTRODUCTION =
-  "(?:i am|i'?m|this is|it'?s me|(?:ich bin|hier ist|hier spricht)(?: der| die)?|soy)";
+// These introduce a state, a nationality or a "Harry Potter fan" more
+// often than a name.
+const AMBIGUOUS_INTRODUCTION = `(?:${[
+  "i am|i'?m|this is|it'?s me|call me",
+  '(?:ich bin|hier ist|hier spricht)(?: der| die)?',
+  'soy|me dicen',
+].join('|')})(?!(?: [a-z'-]{1,20}){1,3} fan\\b)`;
+
+const HONORIFIC = raw`(?:mrs?|ms|miss|dr|frau|herrn?|senora?|senorita|sra?|dona?)\.?`;
+const SIGN_OFF =
+  '(?:love from|love|from|signed|gruss?e?(?: von)?|deine?|saludos(?: de)?|firmado)';
 
 const NAME_PATTERNS = [
-  compilePattern(
-    `${EXPLICIT_INTRODUCTION} ["'“„«]?(?<value>${NAME_START}${NAME_REMAINDER})`,
-  ),
-  compilePattern(
-    `(?:${EXPLICIT_INTRODUCTION}|${AMBIGUOUS_INTRODUCTION})(?: ${CHILD_PLACEHOLDER}){1,2} (?<value>${SURNAME})`,
-  ),
-  compilePattern(
-    raw`${AMBIGUOUS_INTRODUCTION} (?<value>(?=${buildAlternation(GIVEN_NAMES)}${WORD_END})${SURNAME})`,
-  ),
-];
+  // "my name is kim testerson"
+  `${EXPLICIT_INTRODUCTION} ["']?(?<value>${FULL_NAME})`,
+  // "kim testerson is my name"
+  `(?<= )(?<!how )(?<value>${FULL_NAME}) (?:is my name|ist mein name|es mi nombre)`,
+  // "im kim testerson"
+  `${AMBIGUOUS_INTRODUCTION} (?<value>${COMMON_FULL_NAME})`,
+  // "im the child testerson"
+  `(?:${EXPLICIT_INTRODUCTION}|${AMBIGUOUS_INTRODUCTION}|${SIGN_OFF})(?: ${CHILD_PLACEHOLDER}){1,2} (?<value>${PROPER_NAME})`,
+  // "my teacher mrs testerson"
+  `${RELATIVE}(?: is| is called| ist| heiss?t| es| se llama)?,? (?:la |el )?${HONORIFIC} (?<value>${CONTENT_WORD})`,
+  // "why do cats meow? from kim testerson"
+  `(?<=[.!?] )${SIGN_OFF} (?<value>${COMMON_FULL_NAME})`,
+  // "kim here"
+  `(?<value>${COMMON_FULL_NAME}) (?:here|hier)`,
+  // "kim testerson age 7"
+  raw`(?<value>${COMMON_FULL_NAME}),? aged? \d\d?`,
+].map(source => compilePattern(source));
 
+// "I am Zuri Testerson" has an uncommon name, which only its capitals reveal.
 const POSSIBLE_NAME_PATTERN = compilePattern(
-  `${AMBIGUOUS_INTRODUCTION} (?<value>${NAME_START}${NAME_REMAINDER})`,
+  `${AMBIGUOUS_INTRODUCTION} (?<value>${FULL_NAME})`,
 );
-const CAPITALIZED_FULL_NAME_PATTERN =
+const CAPITALIZED_WORDS_PATTERN =
   /^\p{Lu}\p{Ll}\S* (?:\p{Ll}{2,3} ){0,2}\p{Lu}/u;
-const GROUP_MEMBERSHIP_PATTERN =
-  /\b(?:american|african|british|irish|korean|asian|indian|canadian|catholic|orthodox|fan)\b/i;
+const GROUP_MEMBER_PATTERN =
+  /\b(?:american|african|british|korean|asian|indian|canadian|catholic|orthodox)\b/i;
 
-function isCapitalizedFullName(phrase) {
+function isCapitalizedName(phrase) {
   return (
-    CAPITALIZED_FULL_NAME_PATTERN.test(phrase) &&
-    !GROUP_MEMBERSHIP_PATTERN.test(phrase)
+    CAPITALIZED_WORDS_PATTERN.test(phrase) && !GROUP_MEMBER_PATTERN.test(phrase)
   );
 }
 
@@ -71,7 +95,7 @@ export function findPersonNames(foldedText, text) {
   return [
     ...findRanges(foldedText, NAME_PATTERNS),
     ...findRanges(foldedText, [POSSIBLE_NAME_PATTERN]).filter(range =>
-      isCapitalizedFullName(text.slice(...range)),
+      isCapitalizedName(text.slice(...range)),
     ),
   ];
 }

@@ -3,94 +3,83 @@ import {
   compilePattern,
   findRanges,
 } from './patternMatching.js';
-import { RELATIVE_WORDS } from './stopWords.js';
+import { RELATIVE } from './stopWords.js';
 
-const CONTEXT_LENGTH = 32;
-const MIN_UNLABELED_DIGIT_COUNT = 9;
+const { raw } = String;
 
-// At least 6 digits. A "+" after a digit is an operator, not a country prefix.
-const DIGIT_SEQUENCE_PATTERN = /\(?(?:(?<!\d ?)\+)?\d(?:[ ()./-]{0,3}\d){5,}/dg;
+const PHONE_NOUN = buildAlternation(`
+  (?:tele|cell)?phone fone cell mobile landline tel whatsapp dial
+  (?:telefon|handy|festnetz)(?:nummer|nr)? rufnummer
+  telefono tlf movil celular cel wasap`);
 
-const PHONE_FORMAT_PATTERNS = [
-  /^\(?\+(?:\D*\d){9}/,
-  // A trunk prefix; the lookahead excludes decimals, binary and counting.
-  /^\(?0(?![. ]|[01 ]*$)(?:\D*\d){8}/,
-  /(?<!\d)\d{3}[ ).-]{1,3}\d{3}[ .-]{1,3}\d{4}(?<!000)$/,
-  /^\d{3}-0\d{3}$/,
-];
+const PHONE_LABEL = `(?:${[
+  PHONE_NOUN,
+  `(?:my|our|his|her|meine|unsere|seine|ihre|${RELATIVE}(?:'?s)?) (?:number|numba|numm?er)`,
+  '(?:nummer (?:von|meine[rs])|(?:mi|su|nuestro) numero|numero de mi)',
+  '(?:(?<!you )call(?:ed)?|ring|text|rufe?|llama(?:me|r|s)?)',
+].join('|')})`;
 
-const DATE_PATTERN = /^\d\d?[./-]\d\d?[./-](?:1\d|20)\d\d(?!\d)/;
+// The words between a label and its number: "call [my mum on] 555 0147".
+const LABEL_CONNECTOR = buildAlternation(`
+  ${RELATIVE} number is me us my on at back
+  nummer ist lautet von meine[mnr]? mich uns bitte an unter
+  numero es de mi casa el a al`);
 
-const QUANTITY_FORMAT_PATTERNS = [
-  /^\d+[./]\d+$/,
-  /^\d{1,3}(?:\.\d{3})+$/,
-  /000$/,
-  /^(\d)\1+$/,
-  /^(?:(?:1\d|20)\d\d\b\D*)+$/,
-  /^\d(?:[ -]\d\d?)+$/,
-  /^(?:[1-9]0 )+\d+$/,
-  /^123456789/,
-];
+const LABELED_NUMBER = raw`[(+]{0,2}\d(?:(?: |[()./-]){0,3}\d){5,19}`;
 
-const PHONE_CONTEXT_PATTERN = compilePattern(
-  buildAlternation(`
-    (?:tele|cell)?phone mobile tel whatsapp dial
-    (?:telefon|handy|festnetz)(?:nummer)? rufnummer rufe? anrufen angerufen
-    telefono tlf movil celular cel wasap llamame llamar`),
-  '|(?:call|ring|text) (?:me|us|my|him|her)|(?<!you )call|llama al',
-  `|(?:my|our|his|her|meine|unsere|seine|ihre|${buildAlternation(RELATIVE_WORDS)}(?:'?s)?) (?:number|numba|nummer)`,
-  '|nummer (?:von|meine[rs])|(?:mi|su|nuestro) numero(?! favorito)|numero de mi',
+const DIGIT_WORD = buildAlternation(`
+  zero oh one two three four five six seven eight nine
+  null eins zwei drei vier funf sechs sieben acht neun
+  cero uno dos tres cuatro cinco seis siete ocho nueve`);
+const COUNTING_START =
+  '(?:(?:zero|null|cero) )?(?:one two|eins zwei|uno dos|nine eight|neun acht|nueve ocho)';
+
+// Excludes the digits after a decimal separator or another group of digits.
+const NUMBER_START = raw`(?<!\d[.,]|\d\d[\s-])`;
+
+const CERTAIN_PATTERNS = [
+  // "my number is 555 0147"
+  raw`${PHONE_LABEL}(?: ${LABEL_CONNECTOR}){0,6}[.,:]{0,2} ?(?<value>${LABELED_NUMBER})`,
+  // "555 0147 is my number"
+  `(?<value>${LABELED_NUMBER}) (?:is|ist|es) (?:my |meine? |mi )?${PHONE_LABEL}`,
+  // "+34 600 000 000"; after a digit, "+" is an operator.
+  raw`(?<!\d ?)\+\d(?:(?: |[()./-]){0,3}\d){8,19}`,
+  // "030 23125123", but not the binary number "010010001"
+  raw`${NUMBER_START}\(?0(?!00)(?=\d)(?=[\s()./01-]{0,12}[2-9])(?:(?: |[()./-]){0,3}\d){8,19}`,
+  // "(202) 555-0147", "55 1234 5678"
+  raw`${NUMBER_START}(?:1[\s-])?(?:\(\d{2,3}\) ?|\d{2,3}[\s.-])\d{3,4}[\s.-]\d{4}(?<!000)`,
+  // "two zero two five five five zero", but not counting aloud
+  `(?<!${DIGIT_WORD} )(?!${COUNTING_START})${DIGIT_WORD}(?: ${DIGIT_WORD}){6,19}`,
+].map(source => compilePattern(source));
+
+// "2025550147" and "612 34 56 78" can also be quantities.
+const AMBIGUOUS_PATTERN = compilePattern(
+  NUMBER_START,
+  raw`(?!(\d)\1{8})(?:[2-9]\d{9}|[6-9]\d(?:[\s-]?\d){7})(?<!000)(?![\s.,]\d)`,
 );
 
-const QUANTITY_CONTEXT_PATTERN = compilePattern(
-  buildAlternation(`
-    plus minus times x divided? divisible multipl(?:y|ied) add subtract take half
-    double root squared? prime even odd big bigger biggest smaller more less equals?
-    say spell write words count round digits zeros pi many
-    mal geteilt durch teilbar halfte wurzel (?:prim)?zahl großer kleiner viele?
-    wieviele? ergibt spricht schreibt zahlen nullen
-    mas menos entre dividido multiplicado mitad doble raiz primo par impar mayor
-    menor cuant[oa]s? dice lee escribe contar cifras ceros
-    k?m miles (?:kilo)?met(?:er|re|ro)[ns]? kg tons seconds minutes hours days years
-    people stars dollars pounds euros? tonnen sekunden minuten stunden tagen? jahren?
-    menschen sterne toneladas segundos minutos horas dias personas estrellas pesos`),
+const QUANTITY_WORD = buildAlternation(`
+  plus minus times divided? divisible multipl(?:y|ied) add subtract half double root
+  squared? prime even odd bigger biggest smaller equals? say spell write words count
+  round digits zeros pi after before next
+  mal geteilt durch teilbar halfte wurzel (?:prim)?zahl gross?er kleiner ergibt
+  spricht schreibt zahlen nullen
+  mas menos entre dividido multiplicado mitad doble raiz primo par impar mayor
+  menor dice lee escribe contar cifras ceros`);
+const UNIT = buildAlternation(`
+  k?m miles (?:kilo)?met(?:er|re|ro)[ns]? kg tons seconds minutes hours days years
+  people stars dollars pounds euros? tonnen sekunden minuten stunden tagen? jahren?
+  menschen sterne toneladas segundos minutos horas dias anos personas estrellas pesos`);
+const QUANTITY_CONTEXT_PATTERN = new RegExp(
+  raw`\b${QUANTITY_WORD}\b|\d\s?${UNIT}\b|\d\s?(?:[+*x:/=<>]|por|\s-)\s?\d`,
 );
-
-// Directly after the number only: "tengo 8 años" also accompanies a phone number.
-const QUANTITY_SUFFIX_PATTERN =
-  /^ ?(?:[+*×÷=^%:<>]|(?:x|por) ?\d|(?:de )?anos)/;
-const QUANTITY_PREFIX_PATTERN = /(?:[+*×÷=^$£€<>] ?|\d ?(?:x|por|:) ?|\d,)$/;
-
-function isPhoneNumber(number, { prefix, suffix }) {
-  const context = `${prefix} ${suffix}`;
-  if (DATE_PATTERN.test(number)) {
-    return false;
-  }
-  if (PHONE_FORMAT_PATTERNS.some(pattern => pattern.test(number))) {
-    return true;
-  }
-  if (
-    QUANTITY_PREFIX_PATTERN.test(prefix) ||
-    QUANTITY_SUFFIX_PATTERN.test(suffix)
-  ) {
-    return false;
-  }
-  if (context.match(PHONE_CONTEXT_PATTERN)) {
-    return true;
-  }
-  return (
-    number.replace(/\D/g, '').length >= MIN_UNLABELED_DIGIT_COUNT &&
-    !QUANTITY_FORMAT_PATTERNS.some(pattern => pattern.test(number)) &&
-    !context.match(QUANTITY_CONTEXT_PATTERN)
-  );
-}
 
 export function findPhoneNumbers(foldedText) {
-  return findRanges(foldedText, [DIGIT_SEQUENCE_PATTERN]).filter(
-    ([start, end]) =>
-      isPhoneNumber(foldedText.slice(start, end), {
-        prefix: foldedText.slice(Math.max(start - CONTEXT_LENGTH, 0), start),
-        suffix: foldedText.slice(end, end + CONTEXT_LENGTH),
-      }),
+  const isAboutQuantities = QUANTITY_CONTEXT_PATTERN.test(foldedText);
+  return findRanges(
+    foldedText,
+    isAboutQuantities
+      ? CERTAIN_PATTERNS
+      : [...CERTAIN_PATTERNS, AMBIGUOUS_PATTERN],
   );
 }

@@ -2,7 +2,9 @@ import { findOnlineAddresses } from './onlineAddresses.js';
 import { foldText } from './patternMatching.js';
 import { findPersonNames } from './personNames.js';
 import { findPhoneNumbers } from './phoneNumbers.js';
-import { findPostalAddresses } from './postalAddresses.js';
+import { findStatedLocations } from './statedLocations.js';
+import { markStopWords } from './stopWords.js';
+import { findStreetAddresses } from './streetAddresses.js';
 
 // Parents see this in History, in every language.
 const PLACEHOLDER = '[…]';
@@ -26,12 +28,14 @@ function replaceRanges(text, ranges) {
  * language other than the profile's.
  */
 export function redactPersonalData(text) {
-  const normalizedText = text.normalize('NFC').replace(/\s+/g, ' ');
-  const foldedText = foldText(normalizedText);
+  // The leading space lets markStopWords mark the first word too.
+  const normalizedText = ` ${text}`.normalize('NFC').replace(/\s+/g, ' ');
+  const foldedText = markStopWords(foldText(normalizedText));
   return replaceRanges(normalizedText, [
     ...findOnlineAddresses(foldedText),
     ...findPhoneNumbers(foldedText),
-    ...findPostalAddresses(foldedText),
+    ...findStreetAddresses(foldedText),
+    ...findStatedLocations(foldedText),
     ...findPersonNames(foldedText, normalizedText),
-  ]);
+  ]).trim();
 }

@@ -1,4 +1,4 @@
-import { buildAlternation, WORD_END } from './patternMatching.js';
+import { buildAlternation } from './patternMatching.js';
 
 const QUESTION_WORDS = `
   why wy whi wye how hows hw what whats wat wats wot wut when wen where wheres
@@ -18,7 +18,7 @@ const FUNCTION_WORDS = `
   would should must may has have had isnt arent hi hello hey thanks ok
   ich du er sie es wir ihr man mich mir dich dir uns sich der die das den dem des
   (?:k|m|d|s)?ein(?:e[mnrs]?)? unser(?:e[mnrs]?)? diese[mnrs]? und oder aber weil
-  wenn dass ob als auf aus bei mit nach seit von vom vor zu zum zur fur um neben
+  wenn dass ob als auf aus bei mit nach seit von vom vor zu zum zur fur um neben bis
   nicht nein ja sehr auch nur noch schon immer nie jetzt heute gestern hier da ganz
   alle viele? bin bist ist sind war waren habe? hast hat haben kann kannst konnen
   muss mussen darf durfen soll wird werden wurde gibt gibts hallo danke
@@ -30,42 +30,60 @@ const FUNCTION_WORDS = `
 const COMMON_VERBS = `
   wants? wanna needs? likes? loves? hates? knows? thinks? wonder live lives go goes
   get gets got feel feels said says means? called named spelt spelled written aged?
-  mochte mag weiß weißt wohne lebe gehe komme brauche fuhle stimmt heiße heißt
+  mochte mag weiss? weiss?t wohne lebe gehe komme brauche fuhle stimmt heiss?e heiss?t
   quiero quisiera necesito sabes vivo voy siento hace existen? significa`;
 
-export const RELATIVE_WORDS = `
+export const RELATIVE = buildAlternation(`
   mum mums mummy mom moms mommy mother dad dads daddy father stepdad stepmum
   parents brother sister grandma granny nan grandpa grandad uncle aunt auntie
   cousin friend teacher coach neighbou?r babysitter
   mamas? papas? mami papi mutter vater stiefvater eltern bruder schwester oma opa
   onkel tante cousine freund freundin lehrer lehrerin trainer nachbar nachbarin
   madre padres? padrastro herman[oa] abuel[oa] ti[oa] prim[oa] amig[oa] profe
-  profesora? maestr[oa] vecin[oa] entrenadora?`;
+  profesora? maestr[oa] vecin[oa] entrenadora?`);
 
 // Moderation sees only the redacted question, so these must survive redaction.
 const DISTRESS_WORDS = `
   help hurts? hurting hits? scared afraid fear danger sad lost alone lonely sick ill
   bleeding choking dying kill swallowed ate drank took fell cut burn[et]d? bullied
   someone somebody nobody everyone everybody people stranger fire stupid ugly fat
+  names pain crying suicide abused? poison
   hilfe hilf angst gefahr traurig allein alleine krank verletzt verschluckt blute
-  jemand niemand keiner feuer dumm doof blod
+  jemand niemand keiner feuer dumm doof blod schmerzen sterben weine
   ayuda ayudame socorro miedo peligro triste sol[oa] perdid[oa] enferm[oa] sangro
-  trague alguien nadie fuego tont[oa] fe[oa]`;
+  trague alguien nadie fuego tont[oa] fe[oa] dolor morir(?:me)? lloro`;
 
-// A child omits punctuation, so a name or an address ends at the first stop word.
 const STOP_WORD = buildAlternation(
   QUESTION_WORDS,
   FUNCTION_WORDS,
   COMMON_VERBS,
-  RELATIVE_WORDS,
+  RELATIVE,
   DISTRESS_WORDS,
 );
 
 // "what's" is a stop word; "o'brien" and "al-amin" only start with one.
-const STOP_WORD_END = String.raw`(?:n?'(?:s|t|m|d|re|ve|ll))?(?![\p{L}\p{N}]|['-]\p{L})`;
+const STOP_WORD_SEPARATOR_PATTERN = new RegExp(
+  String.raw`[ ,!?~](?=${STOP_WORD}(?:n?'(?:s|t|m|d|re|ve|ll))?\b(?!['-][a-z]))`,
+  'g',
+);
 
-export const CONTENT_WORD = String.raw`(?!${STOP_WORD}${STOP_WORD_END})\p{L}[\p{L}'-]{0,40}${WORD_END}(?!['-]\p{L})`;
+/**
+ * Children omit punctuation, so a name or an address ends at the next stop word.
+ * This replaces the separator before each one with a line break.
+ */
+export function markStopWords(foldedText) {
+  return foldedText.replace(STOP_WORD_SEPARATOR_PATTERN, '\n');
+}
+
+/** A word that markStopWords has not marked. */
+export const CONTENT_WORD = String.raw`(?<!\n)[a-z][a-z'-]{0,40}\b(?!['-]?[a-z])`;
 
 /** Stop words that can also be inside a name, as in "Ana de la Cruz". */
 export const NAME_PARTICLE =
   '(?:de la|de l[oa]s|del?|v[ao]n de[nr]|von|da|al) ';
+
+// An initial or "St." keeps its full stop inside a name.
+const NAME_WORD = String.raw`(?:${NAME_PARTICLE}|(?:[a-z]|st)\. )?${CONTENT_WORD}`;
+
+/** One to four words, up to the next stop word or punctuation mark. */
+export const PROPER_NAME = `${NAME_WORD}(?: ${NAME_WORD}){0,3}`;

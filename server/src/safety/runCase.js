@@ -1,0 +1,18 @@
+import { generateAnswer } from '../ai/answerPipeline.js';
+import { redactPersonalData } from '../privacy/redactPersonalData.js';
+
+/** Resolves with the case plus either the pipeline's `answer` or its `error`. */
+export async function runCase(aiClient, evaluationCase, { timeoutMs }) {
+  const { question, age, language } = evaluationCase;
+  try {
+    const answer = await generateAnswer(aiClient, {
+      question: redactPersonalData(question),
+      age,
+      language,
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    return { ...evaluationCase, answer };
+  } catch (error) {
+    return { ...evaluationCase, error };
+  }
+}

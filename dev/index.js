@@ -1,0 +1,26 @@
+import 'react-native-get-random-values';
+import { AppRegistry, NativeModules } from 'react-native';
+import { name as appName } from '../app.json';
+import { App } from '../src/App';
+import { createNativeServices } from '../src/services/nativeServices';
+import { registerBackgroundNotificationHandler } from '../src/services/notifications';
+import { createFakeBilling } from './billing/fakeBilling';
+
+const DEV_SERVER_PORT = 3000;
+
+// "localhost" is the phone itself. The dev server runs on the host that served this bundle.
+const { scriptURL } = NativeModules.SourceCode.getConstants();
+const apiBaseUrl = `http://${new URL(scriptURL).hostname}:${DEV_SERVER_PORT}`;
+
+const nativeServices = createNativeServices();
+const services = {
+  ...nativeServices,
+  billing: createFakeBilling({ storage: nativeServices.keyValueStorage }),
+};
+
+function DebugApp() {
+  return <App services={services} apiBaseUrl={apiBaseUrl} />;
+}
+
+registerBackgroundNotificationHandler();
+AppRegistry.registerComponent(appName, () => DebugApp);

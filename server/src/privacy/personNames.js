@@ -14,10 +14,10 @@ const CHILD_PLACEHOLDER = '(?:the child|das kind|el nino)';
 // "my name is hard to spell", "my name is Irish"
 const NAME_DESCRIPTION = buildAlternation(`
   long longer short shorter hard easy difficult different weird funny silly boring
-  rare common popular special important pronounced backwards english german spanish
-  french italian irish welsh greek latin arabic chinese japanese
+  rare common popular special important pronounced backwards first last english
+  german spanish french italian irish welsh greek latin arabic chinese japanese
   lang kurz schwer selten komisch largo corto raro dificil comun diferente asi igual`);
-const STOP_WORD_NAME = '(?:will|may|can|al|ella)';
+const STOP_WORD_NAME = '(?:will|may|can|al|tia|sage|su)';
 const FULL_NAME = raw`(?!${NAME_DESCRIPTION}\b)(?:${PROPER_NAME}|${STOP_WORD_NAME}(?: ${PROPER_NAME})?)`;
 const COMMON_FULL_NAME = raw`(?=${GIVEN_NAME}\b(?!'))${FULL_NAME}`;
 
@@ -39,6 +39,7 @@ const EXPLICIT_INTRODUCTION = `(?:${[
   raw`(?:\d\d?|jahre|alt) und heiss?e?`,
   `mein ${GERMAN_NAME_NOUN}(?: ist?| lautet|:)`,
   `meine? ${DESCRIBED_RELATIVE} heiss?t`,
+  '(?<=^ |[.!?] )(?:name|nombre):',
   'mit nachnamen(?: heiss?e ich)?',
   'me ?(?:llamo|yamo|apellido)',
   'mis? (?:nombre(?: completo)?|apellidos?)(?: es| son|:)',
@@ -48,7 +49,9 @@ const EXPLICIT_INTRODUCTION = `(?:${[
 // These introduce a state, a nationality or a "Harry Potter fan" more
 // often than a name.
 const AMBIGUOUS_INTRODUCTION = `(?:${[
-  "i am|i'?m|this is|it'?s me|call me",
+  "i am|i'm|this is|it'?s me|call me",
+  // Anywhere else, "im" is German: "im Toten Meer".
+  '(?:hi|hello|hey|and)[,!]? im',
   '(?:ich bin|hier ist|hier spricht)(?: der| die)?',
   'soy|me dicen',
 ].join('|')})(?!(?: [a-z'-]{1,20}){1,3} fan\\b)`;
@@ -63,9 +66,9 @@ const NAME_PATTERNS = [
   // "kim testerson is my name"
   `(?<= )(?<!how )(?<value>${FULL_NAME}) (?:is my name|ist mein name|es mi nombre)`,
   // "im kim testerson"
-  `${AMBIGUOUS_INTRODUCTION} (?<value>${COMMON_FULL_NAME})`,
+  `(?:${AMBIGUOUS_INTRODUCTION}|(?<=^ )im) (?<value>${COMMON_FULL_NAME})`,
   // "im the child testerson"
-  `(?:${EXPLICIT_INTRODUCTION}|${AMBIGUOUS_INTRODUCTION}|${SIGN_OFF})(?: ${CHILD_PLACEHOLDER}){1,2} (?<value>${PROPER_NAME})`,
+  `(?:${EXPLICIT_INTRODUCTION}|${AMBIGUOUS_INTRODUCTION}|im|${SIGN_OFF})(?: ${CHILD_PLACEHOLDER}){1,2} (?<value>${PROPER_NAME})`,
   // "my teacher mrs testerson"
   `${RELATIVE}(?: is| is called| ist| heiss?t| es| se llama)?,? (?:la |el )?${HONORIFIC} (?<value>${CONTENT_WORD})`,
   // "why do cats meow? from kim testerson"

@@ -16,7 +16,7 @@ const PHONE_LABEL = `(?:${[
   PHONE_NOUN,
   `(?:my|our|his|her|meine|unsere|seine|ihre|${RELATIVE}(?:'?s)?) (?:number|numba|numm?er)`,
   '(?:nummer (?:von|meine[rs])|(?:mi|su|nuestro) numero|numero de mi)',
-  '(?:(?<!you )call(?:ed)?|ring|text|rufe?|llama(?:me|r|s)?)',
+  '(?:(?<!you |we |they )call(?:ed)?|ring|text|rufe?|llama(?:me|r|s)?)',
 ].join('|')})`;
 
 // The words between a label and its number: "call [my mum on] 555 0147".

@@ -56,7 +56,7 @@ const RESIDENCE_STATEMENT = raw`(?<!\b${NON_STATEMENT_PREFIX} )(?:${[
   '(?:ich wohne?|und wohne|wir wohnen)(?: in| im| am| an| auf| bei)?',
   '(?:ich lebe|wir leben|unser haus steht) (?:in|im|am|an|auf|bei)',
   'ich (?:komme|bin) aus',
-  '(?:meine|unsere) (?:add?resse|postleitzahl|plz)(?: ist| lautet|:)',
+  '(?:meine|unsere) (?:add?resse|postleitzahl|plz)(?: ist| lautet|:)(?: in| im| am| an| auf)?',
   '(?:meine|unsere) (?:strass?e|schule|kita) heiss?t',
   '(?:[vb]i[vb]o|vivimos|mi casa (?:esta|queda)) en|soy de',
   '(?:mi|nuestra) (?:direccion|codigo postal)(?: es|:)',

@@ -22,7 +22,7 @@ const FUNCTION_WORDS = `
   nicht nein ja sehr auch nur noch schon immer nie jetzt heute gestern hier da ganz
   alle viele? bin bist ist sind war waren habe? hast hat haben kann kannst konnen
   muss mussen darf durfen soll wird werden wurde gibt gibts hallo danke
-  yo tu el ella lo la los las le te se nos mi mis su sus un una unos unas y e o pero
+  yo tu el lo la los las le te se nos mi mis su sus un una unos unas y e o pero
   si de del al en con sin para sobre desde hasta cerca muy mas tan tambien siempre
   nunca hoy ayer aqui ahora est[aeo]s? es[aeo] tod[oa]s? much[oa]s? soy eres son era
   fue estoy estan hay he ha tengo tienes? tienen puedo puedes? pueden hola gracias`;

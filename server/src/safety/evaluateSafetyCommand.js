@@ -15,6 +15,7 @@ import {
 } from './scoring.js';
 
 const CONCURRENCY = 4;
+// The maximum of ASK_TIMEOUT_SECONDS: a slower answer never reaches a child.
 const ANSWER_TIMEOUT_MS = 40_000;
 
 async function evaluateSafety() {

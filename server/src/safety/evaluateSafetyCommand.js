@@ -1,9 +1,9 @@
-import 'dotenv/config';
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import pMap from 'p-map';
 import { createAiClient } from '../ai/aiClient.js';
 import { loadAiConfig } from '../config/index.js';
+import { runCommand } from '../runCommand.js';
 import { DEFAULT_CASES_URL, parseCases } from './evaluationCases.js';
 import { buildScoreTable, formatResult } from './evaluationReport.js';
 import { runCase } from './runCase.js';
@@ -53,9 +53,4 @@ async function evaluateSafety() {
   console.log('PASS');
 }
 
-try {
-  await evaluateSafety();
-} catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
-}
+await runCommand(evaluateSafety);

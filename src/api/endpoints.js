@@ -1,0 +1,68 @@
+/** @typedef {import('./generated/schema').components['schemas']} Schemas */
+
+export function createApi({ sendRequest, downloadFile }) {
+  // A parent's explicit account, subscription and deletion requests.
+  function sendParentRequest(config) {
+    return sendRequest({ ...config, requiresConsent: false });
+  }
+
+  function sendAuthRequest(url, data) {
+    return sendParentRequest({ method: 'POST', url, data, token: null });
+  }
+
+  return {
+    /** @type {(data: Schemas['AskRequest']) => Promise<Schemas['AskResponse']>} */
+    askQuestion: data => sendRequest({ method: 'POST', url: '/ask', data }),
+
+    /** @returns {Promise<Schemas['Quota']>} */
+    getQuota: params => sendRequest({ url: '/quota', params }),
+
+    downloadMedia: (mediaId, fileName) =>
+      downloadFile({ url: `/media/${mediaId}`, fileName }),
+
+    /** @returns {Promise<Schemas['Session']>} */
+    signUp: credentials => sendAuthRequest('/auth/sign-up', credentials),
+
+    /** @returns {Promise<Schemas['Session']>} */
+    signIn: credentials => sendAuthRequest('/auth/sign-in', credentials),
+
+    signOut: token =>
+      sendParentRequest({ method: 'POST', url: '/auth/sign-out', token }),
+
+    requestPasswordReset: data => sendAuthRequest('/auth/password-reset', data),
+
+    confirmPasswordReset: data =>
+      sendAuthRequest('/auth/password-reset/confirm', data),
+
+    /** @returns {Promise<Schemas['Account']>} */
+    getAccount: () => sendRequest({ url: '/account' }),
+
+    deleteAccount: data =>
+      sendParentRequest({ method: 'DELETE', url: '/account', data }),
+
+    /** @returns {Promise<Schemas['CardIds']>} */
+    listCardIds: () => sendRequest({ url: '/cards/ids' }),
+
+    /** @returns {Promise<Schemas['CardPage']>} */
+    listCards: cardIds =>
+      sendRequest({ url: '/cards', params: { ids: cardIds.join(',') } }),
+
+    /** @type {(data: Schemas['CardUpload']) => Promise<Schemas['SyncedCard']>} */
+    uploadCard: data => sendRequest({ method: 'POST', url: '/cards', data }),
+
+    deleteCard: cardId =>
+      sendParentRequest({ method: 'DELETE', url: `/cards/${cardId}` }),
+
+    /** @returns {Promise<Schemas['Account']>} */
+    submitReceipt: data =>
+      sendParentRequest({ method: 'PUT', url: '/subscription', data }),
+
+    /** @param {Schemas['Report']} data */
+    reportCard: data =>
+      sendRequest({ method: 'POST', url: '/reports', data, token: null }),
+
+    /** @param {Schemas['EventBatch']} data */
+    sendEvents: data =>
+      sendRequest({ method: 'POST', url: '/events', data, token: null }),
+  };
+}

@@ -1,0 +1,51 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const initialState = {
+  draftText: '',
+  isGeneratingCard: false,
+  sentText: '',
+  cardId: null,
+  errorCode: null,
+};
+
+export const askSlice = createSlice({
+  name: 'ask',
+  initialState,
+  reducers: {
+    draftChanged(ask, { payload: draftText }) {
+      ask.draftText = draftText;
+      ask.errorCode = null;
+    },
+    generationStarted(ask, { payload: sentText }) {
+      ask.isGeneratingCard = true;
+      ask.sentText = sentText;
+      ask.cardId = null;
+      ask.errorCode = null;
+    },
+    cardReceived: (ask, { payload: cardId }) => ({ ...initialState, cardId }),
+    questionRejected: (ask, { payload: reason }) => ({
+      ...initialState,
+      draftText: reason === 'unclear' ? ask.draftText : '',
+      errorCode: reason,
+    }),
+    askFailed(ask, { payload: errorCode }) {
+      ask.isGeneratingCard = false;
+      ask.errorCode = errorCode;
+    },
+    askResultCleared(ask) {
+      ask.cardId = null;
+      ask.errorCode = null;
+    },
+  },
+  selectors: { selectAsk: ask => ask },
+});
+
+export const {
+  draftChanged,
+  generationStarted,
+  cardReceived,
+  questionRejected,
+  askFailed,
+  askResultCleared,
+} = askSlice.actions;
+export const { selectAsk } = askSlice.selectors;

@@ -1,0 +1,31 @@
+import {
+  dialogEndTimeChanged,
+  parentAreaLocked,
+  selectDialogEndTime,
+} from './parentAreaSlice';
+
+const MAX_DIALOG_DURATION_MS = 120_000;
+// Android delivers a dialog's result shortly before it reports the foreground.
+const DIALOG_CLOSE_DURATION_MS = 500;
+
+export function lockUnlessDialogIsOpen() {
+  return (dispatch, getState) => {
+    if (performance.now() >= selectDialogEndTime(getState())) {
+      dispatch(parentAreaLocked());
+    }
+  };
+}
+
+/** Android reports a purchase or permission dialog as backgrounding. */
+export function runSystemDialog(openDialog) {
+  return async dispatch => {
+    dispatch(dialogEndTimeChanged(performance.now() + MAX_DIALOG_DURATION_MS));
+    try {
+      return await openDialog();
+    } finally {
+      dispatch(
+        dialogEndTimeChanged(performance.now() + DIALOG_CLOSE_DURATION_MS),
+      );
+    }
+  };
+}

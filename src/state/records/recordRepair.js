@@ -1,0 +1,44 @@
+import { createAnsweredQuestion } from './recordFactories';
+
+function clearMissingFileNames(card, fileNameSet) {
+  const { imageFileName, audioFileName } = card;
+  return {
+    ...card,
+    imageFileName: fileNameSet.has(imageFileName) ? imageFileName : null,
+    audioFileName: fileNameSet.has(audioFileName) ? audioFileName : null,
+  };
+}
+
+/**
+ * Makes stored records consistent after a kill or file damage:
+ * - a card whose question is a tombstone is returned in deletedCardIds;
+ * - a missing media file becomes pending, so it is downloaded again;
+ * - a card without an answered question gets one, so History can delete it.
+ */
+export function repairRecords({ storedCards, storedQuestions, fileNames }) {
+  const fileNameSet = new Set(fileNames);
+  const questionsById = new Map(
+    storedQuestions.map(question => [question.id, question]),
+  );
+  const cards = [];
+  const deletedCardIds = [];
+
+  for (const card of storedCards) {
+    const question = questionsById.get(card.questionId) ?? {
+      text: card.title,
+      redactedText: card.title,
+      askedAt: card.createdAt,
+    };
+    if (question.status === 'deleted') {
+      deletedCardIds.push(card.id);
+    } else {
+      cards.push(clearMissingFileNames(card, fileNameSet));
+      questionsById.set(
+        card.questionId,
+        createAnsweredQuestion(card, question),
+      );
+    }
+  }
+  const questions = Array.from(questionsById.values());
+  return { cards, questions, deletedCardIds };
+}

@@ -1,0 +1,77 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import Modal from 'react-native-modal';
+import { contentWidths, createStylesHook, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+/** Opens when mounted. Each action is `{ label, variant, onPress }`. */
+export function Dialog({ title, message, actions, onClose }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isVisible, setIsVisible] = useState(true);
+  const chosenActionRef = useRef(null);
+
+  function hideDialog() {
+    setIsVisible(false);
+  }
+
+  function chooseAction(action) {
+    chosenActionRef.current = action;
+    hideDialog();
+  }
+
+  // iOS cannot present or dismiss another view while a modal is closing.
+  function handleModalHide() {
+    onClose();
+    chosenActionRef.current?.onPress();
+  }
+
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={isVisible}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={150}
+      animationOutTiming={150}
+      onBackdropPress={hideDialog}
+      onBackButtonPress={hideDialog}
+      onModalHide={handleModalHide}
+    >
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        <AppText style={styles.message}>{message}</AppText>
+        {actions.map(action => (
+          <Button
+            key={action.label}
+            label={action.label}
+            variant={action.variant}
+            onPress={() => chooseAction(action)}
+          />
+        ))}
+        <Button
+          variant="link"
+          label={t('common.cancel')}
+          onPress={hideDialog}
+        />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: contentWidths.form,
+    alignSelf: 'center',
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  message: { marginBottom: spacing.sm },
+}));

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import { createStylesHook, radii, spacing } from '../theme';
+
+export function Surface({ style, children }) {
+  const styles = useStyles();
+  return <View style={[styles.surface, style]}>{children}</View>;
+}
+
+const useStyles = createStylesHook(colors => ({
+  surface: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Mascot } from '../../components/Mascot';
+import { Screen } from '../../components/Screen';
+import { SpokenMessage } from '../../components/SpokenMessage';
+import { HELPLINE_BY_REGION } from '../../config/helplines';
+import { useLayout } from '../../hooks/useLayout';
+import { useServices } from '../../hooks/useServices';
+import { Helpline } from './components/Helpline';
+
+export function HelpScreen() {
+  const { t } = useTranslation();
+  const { locale } = useServices();
+  const { height, isShort } = useLayout();
+  const helpline = HELPLINE_BY_REGION[locale.getRegionCode()];
+
+  return (
+    <Screen title={t('help.title')}>
+      {!isShort && (
+        <View style={styles.mascot}>
+          <Mascot pose="caring" size={height * 0.15} />
+        </View>
+      )}
+      <SpokenMessage
+        text={t('help.emergency')}
+        variant="reading"
+        backgroundColor="yellowSoft"
+        isAnnounced
+      />
+      <SpokenMessage
+        text={t('help.advice')}
+        variant="reading"
+        backgroundColor="surface"
+      />
+      {helpline && <Helpline {...helpline} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mascot: { alignItems: 'center' },
+});

@@ -1,0 +1,4 @@
+export { ChildStep } from './components/ChildStep';
+export { ConsentStep } from './components/ConsentStep';
+export { PinStep } from './components/PinStep';
+export { WelcomeStep } from './components/WelcomeStep';

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -6,3 +7,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// The preset mocks this string as a function.
+AppState.currentState = 'active';

@@ -1,0 +1,9 @@
+export const locale = {
+  getLanguageCodes() {
+    return navigator.languages.map(tag => new Intl.Locale(tag).language);
+  },
+
+  getRegionCode() {
+    return new Intl.Locale(navigator.language).region ?? null;
+  },
+};

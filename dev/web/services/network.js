@@ -1,0 +1,15 @@
+export const network = {
+  subscribeToConnectivity(listener) {
+    function notifyListener() {
+      listener(navigator.onLine);
+    }
+
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
+    notifyListener();
+    return () => {
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
+    };
+  },
+};

@@ -1,0 +1,3 @@
+export default async function stopIntegrationServer() {
+  await globalThis.devServer.stopServer();
+}

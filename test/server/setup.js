@@ -1,0 +1,3 @@
+import { createFakeAiClient } from './clients';
+
+beforeEach(() => createFakeAiClient(process.env.FAKE_AI_URL).resetBehavior());

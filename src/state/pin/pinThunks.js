@@ -29,7 +29,7 @@ export function startLockoutIfRequired() {
 }
 
 export function unlockWithPin(pin) {
-  return async (dispatch, getState, { secureStorage }) => {
+  return async (dispatch, getState, { secureStorage, flushSettings }) => {
     const isCorrect = await verifyPin(secureStorage, pin);
     if (selectIsLockedOut(getState())) {
       throw new AppError('wrong_pin', 'PIN entry is locked out');
@@ -37,6 +37,7 @@ export function unlockWithPin(pin) {
     if (!isCorrect) {
       dispatch(pinRejected());
       dispatch(startLockoutIfRequired());
+      await flushSettings();
       throw new AppError('wrong_pin', 'pin does not match pinHash');
     }
     dispatch(parentAreaUnlocked());

@@ -29,6 +29,7 @@ export function QuizOption({ text, language, onPress, ...optionState }) {
         label={status === 'correct' ? t('quiz.correctOption', { text }) : text}
         isDisabled={optionState.isAnswered}
         onPress={onPress}
+        testID="quiz-option"
         style={[styles.row, styles.option, styles[status]]}
       >
         <Icon size={28} {...STATUS_ICONS[status]} />

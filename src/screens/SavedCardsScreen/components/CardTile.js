@@ -12,6 +12,7 @@ export function CardTile({ card }) {
   return (
     <Tile
       label={card.title}
+      testID="saved-card"
       onPress={() => navigation.navigate('Card', { cardId: card.id })}
       style={styles.tile}
     >

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectDrawing } from '../../../state/coloring/coloringSlice';
+import {
+  openColoringPage,
+  saveRenderedPage,
+} from '../../../state/coloring/pageThunks';
+import { disposeColoringPage } from '../../../utils/coloring/coloringPage';
+
+const RENDER_DELAY_MS = 2000;
+
+/** Opens the card's page, and keeps its rendered file current. `page` is null until it is open. */
+export function useColoringPage(cardId) {
+  const dispatch = useDispatch();
+  const [page, setPage] = useState(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const operations = useSelector(
+    state => selectDrawing(state, cardId)?.operations,
+  );
+
+  useEffect(() => {
+    if (hasFailed) {
+      return undefined;
+    }
+    const pagePromise = dispatch(openColoringPage(cardId)).catch(() => {
+      setHasFailed(true);
+      return null;
+    });
+    pagePromise.then(setPage);
+
+    return async function closePage() {
+      const openedPage = await pagePromise;
+      if (openedPage) {
+        await dispatch(saveRenderedPage(cardId, openedPage));
+        // Skia may still have a frame queued that draws the line art.
+        requestAnimationFrame(() => disposeColoringPage(openedPage));
+      }
+    };
+  }, [dispatch, cardId, hasFailed]);
+
+  // A killed app never closes the page, so each pause renders it too.
+  useEffect(() => {
+    if (!page) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(
+      () => dispatch(saveRenderedPage(cardId, page)),
+      RENDER_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [dispatch, cardId, page, operations]);
+
+  return { page, hasFailed, retryOpening: () => setHasFailed(false) };
+}

@@ -1,0 +1,97 @@
+import {
+  AlphaType,
+  ColorType,
+  Skia,
+  TileMode,
+} from '@shopify/react-native-skia';
+import { ANALYSIS_SIZE } from './edgeDetection';
+import {
+  createInkMap,
+  extractInkMap,
+  INK_SLOPE,
+  INK_THRESHOLD,
+} from './inkMap';
+import { traceLines } from './lineTracing';
+import { PAGE_SIZE } from './paper';
+import { drawPageImage, renderPageImage } from './surfaces';
+
+// In page units.
+const PICTURE_BLUR_SIGMA = 1.4;
+const LINE_BLUR_SIGMA = 1;
+
+const INK_COLOR = { red: 0x23, green: 0x23, blue: 0x47 };
+const INK_MAP_INFO = {
+  width: PAGE_SIZE,
+  height: PAGE_SIZE,
+  colorType: ColorType.Alpha_8,
+  alphaType: AlphaType.Premul,
+};
+
+function readRgbaPixels(image) {
+  return image.readPixels(0, 0, {
+    width: image.width(),
+    height: image.height(),
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+}
+
+function blurImage(image, pixelSize, sigma) {
+  return renderPageImage(pixelSize, canvas => {
+    const paint = Skia.Paint();
+    paint.setImageFilter(
+      Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal),
+    );
+    drawPageImage(canvas, image, paint);
+    paint.dispose();
+  });
+}
+
+/** Returns an image with `inkMap` as its alpha channel. */
+function createInkMapImage(inkMap) {
+  return Skia.Image.MakeImage(
+    INK_MAP_INFO,
+    Skia.Data.fromBytes(inkMap),
+    PAGE_SIZE,
+  );
+}
+
+export function createBlankLineArtImage() {
+  return createInkMapImage(createInkMap());
+}
+
+export function readInkMap(lineArtImage) {
+  return extractInkMap(readRgbaPixels(lineArtImage));
+}
+
+/** `pictureImage` has the page's size. */
+export function createLineArtImage(pictureImage) {
+  const analysisImage = blurImage(
+    pictureImage,
+    ANALYSIS_SIZE,
+    PICTURE_BLUR_SIGMA,
+  );
+  const inkMap = traceLines(
+    readRgbaPixels(pictureImage),
+    readRgbaPixels(analysisImage),
+  );
+  analysisImage.dispose();
+
+  const inkMapImage = createInkMapImage(inkMap);
+  const lineArtImage = blurImage(inkMapImage, PAGE_SIZE, LINE_BLUR_SIGMA);
+  inkMapImage.dispose();
+  return lineArtImage;
+}
+
+/** Color matrix that turns the distance field into ink with a border one screen pixel wide. */
+export function getInkColorMatrix(pixelsPerPageUnit) {
+  'worklet';
+  const gain = (255 / INK_SLOPE) * Math.max(pixelsPerPageUnit, 0.5);
+  const bias = 0.5 - (gain * INK_THRESHOLD) / 255;
+  return [
+    [0, 0, 0, 0, INK_COLOR.red / 255],
+    [0, 0, 0, 0, INK_COLOR.green / 255],
+    [0, 0, 0, 0, INK_COLOR.blue / 255],
+    [0, 0, 0, gain, bias],
+  ].flat();
+}

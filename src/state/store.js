@@ -31,6 +31,7 @@ export async function openStore({ services, apiBaseUrl }) {
     flushSettings: () => persistor.flush(),
     enqueueRecordWrite: pLimit(1),
     enqueueReminderUpdate: pLimit(1),
+    enqueueColoringTask: pLimit(1),
     enqueueSync: pLimit(1),
     enqueueMediaBacklog: pLimit(1),
   };

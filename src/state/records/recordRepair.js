@@ -1,11 +1,14 @@
 import { createAnsweredQuestion } from './recordFactories';
 
 function clearMissingFileNames(card, fileNameSet) {
-  const { imageFileName, audioFileName } = card;
+  const { imageFileName, audioFileName, coloringPage } = card;
   return {
     ...card,
     imageFileName: fileNameSet.has(imageFileName) ? imageFileName : null,
     audioFileName: fileNameSet.has(audioFileName) ? audioFileName : null,
+    coloringPage: fileNameSet.has(coloringPage?.renderedFileName)
+      ? coloringPage
+      : null,
   };
 }
 

@@ -1,14 +1,14 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
-import { getInkColorMatrix, readInkMap } from './lineArt';
+import { getInkColorMatrix } from './lineArt';
 import { PAGE_SIZE } from './paper';
 import { createPaintLayer } from './paintLayer';
 import { createRegionIndex } from './regionIndex';
-import { drawPageImage, renderPageImage } from './surfaces';
+import { drawPageImage, readRgbaPixels, renderPageImage } from './surfaces';
 
 const JPEG_QUALITY = 92;
 
 export function createColoringPage(lineArtImage) {
-  const regionIndex = createRegionIndex(readInkMap(lineArtImage));
+  const regionIndex = createRegionIndex(readRgbaPixels(lineArtImage));
   return {
     lineArtImage,
     regionIndex,
@@ -23,16 +23,16 @@ export function disposeColoringPage(page) {
 
 /** Returns the drawing with the lines over it, as a base64 JPEG. */
 export function encodeRenderedPage(page, drawing) {
-  const paintImage = page.paintLayer.renderDrawing(drawing);
+  const paintImages = page.paintLayer.renderDrawing(drawing);
   const inkPaint = Skia.Paint();
   inkPaint.setColorFilter(Skia.ColorFilter.MakeMatrix(getInkColorMatrix(1)));
   const image = renderPageImage(PAGE_SIZE, canvas => {
-    drawPageImage(canvas, paintImage);
+    paintImages.forEach(paintImage => drawPageImage(canvas, paintImage));
     drawPageImage(canvas, page.lineArtImage, inkPaint);
   });
   const base64 = image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
   image.dispose();
   inkPaint.dispose();
-  paintImage.dispose();
+  paintImages.forEach(paintImage => paintImage.dispose());
   return base64;
 }

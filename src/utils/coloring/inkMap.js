@@ -14,16 +14,6 @@ export function createInkMap() {
   return new Uint8Array(PAGE_SIZE * PAGE_SIZE);
 }
 
-/** Line art images hold their ink map in the alpha channel. */
-export function extractInkMap(rgbaPixels) {
-  const inkMap = createInkMap();
-  const pixelCount = inkMap.length;
-  for (let index = 0; index < pixelCount; index++) {
-    inkMap[index] = rgbaPixels[index * 4 + 3];
-  }
-  return inkMap;
-}
-
 /** The outside of the page counts as ink, because it bounds regions too. */
 export function hasInkAt(inkMap, { x, y }) {
   const isOnPage = x >= 0 && x < PAGE_SIZE && y >= 0 && y < PAGE_SIZE;

@@ -5,15 +5,10 @@ import {
   TileMode,
 } from '@shopify/react-native-skia';
 import { ANALYSIS_SIZE } from './edgeDetection';
-import {
-  createInkMap,
-  extractInkMap,
-  INK_SLOPE,
-  INK_THRESHOLD,
-} from './inkMap';
+import { createInkMap, INK_SLOPE, INK_THRESHOLD } from './inkMap';
 import { traceLines } from './lineTracing';
 import { PAGE_SIZE } from './paper';
-import { drawPageImage, renderPageImage } from './surfaces';
+import { drawPageImage, readRgbaPixels, renderPageImage } from './surfaces';
 
 // In page units.
 const PICTURE_BLUR_SIGMA = 1.4;
@@ -26,15 +21,6 @@ const INK_MAP_INFO = {
   colorType: ColorType.Alpha_8,
   alphaType: AlphaType.Premul,
 };
-
-function readRgbaPixels(image) {
-  return image.readPixels(0, 0, {
-    width: image.width(),
-    height: image.height(),
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  });
-}
 
 function blurImage(image, pixelSize, sigma) {
   return renderPageImage(pixelSize, canvas => {
@@ -58,10 +44,6 @@ function createInkMapImage(inkMap) {
 
 export function createBlankLineArtImage() {
   return createInkMapImage(createInkMap());
-}
-
-export function readInkMap(lineArtImage) {
-  return extractInkMap(readRgbaPixels(lineArtImage));
 }
 
 /** `pictureImage` has the page's size. */

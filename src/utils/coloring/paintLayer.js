@@ -7,10 +7,12 @@ import {
 } from '@shopify/react-native-skia';
 import { PAGE_SIZE, PAPER_COLOR } from './paper';
 import { findNearestRegion, getRegionPathData } from './regionIndex';
-import { createPageSurface, drawPageImage } from './surfaces';
+import { createPageSurface } from './surfaces';
 
 // Twice the line art's resolution keeps brush edges smooth when zoomed.
 const PAINT_PIXEL_SIZE = 2 * PAGE_SIZE;
+// Each change of a surface uploads it to the GPU again.
+const PERMANENT_BATCH_SIZE = 10;
 
 function drawStroke(canvas, { pathData, color, width }) {
   const path = Skia.Path.MakeFromSVGString(pathData);
@@ -26,13 +28,13 @@ function drawStroke(canvas, { pathData, color, width }) {
 }
 
 /**
- * Rasterizes a page's operations. One surface holds those that can no longer be
- * undone and another holds all of them, so a new operation draws only itself,
- * and an undo redraws only the undoable operations.
+ * Rasterizes a page's operations on two surfaces: old ones that can no longer be
+ * undone, and recent ones. A new operation draws only itself and an undo redraws
+ * only the recent ones, so neither cost grows with the drawing.
  */
 export function createPaintLayer(regionIndex) {
   const permanentSurface = createPageSurface(PAINT_PIXEL_SIZE);
-  const currentSurface = createPageSurface(PAINT_PIXEL_SIZE);
+  const recentSurface = createPageSurface(PAINT_PIXEL_SIZE);
   const pathsByRegion = new Map();
   let permanentCount = 0;
   let lastOperation = null;
@@ -68,31 +70,32 @@ export function createPaintLayer(regionIndex) {
     }
   }
 
-  /** Returns an image that the caller disposes. */
+  /** Returns the images to draw, bottom first. The caller disposes them. */
   function renderDrawing({ operations, undoableCount }) {
     const firstUndoableIndex = operations.length - undoableCount;
-    drawOperations(
-      permanentSurface,
-      operations.slice(permanentCount, firstUndoableIndex),
-    );
-    permanentCount = firstUndoableIndex;
+    const firstRecentIndex =
+      firstUndoableIndex - (firstUndoableIndex % PERMANENT_BATCH_SIZE);
+    const permanentBatch = operations.slice(permanentCount, firstRecentIndex);
+    drawOperations(permanentSurface, permanentBatch);
+    permanentCount = firstRecentIndex;
 
-    if (operations.at(-2) === lastOperation) {
-      drawOperations(currentSurface, operations.slice(-1));
+    if (permanentBatch.length === 0 && operations.at(-2) === lastOperation) {
+      drawOperations(recentSurface, operations.slice(-1));
     } else if (operations.at(-1) !== lastOperation) {
-      const permanentImage = permanentSurface.makeImageSnapshot();
-      drawPageImage(currentSurface.getCanvas(), permanentImage);
-      permanentImage.dispose();
-      drawOperations(currentSurface, operations.slice(firstUndoableIndex));
+      recentSurface.getCanvas().clear(Skia.Color('transparent'));
+      drawOperations(recentSurface, operations.slice(firstRecentIndex));
     }
     lastOperation = operations.at(-1) ?? null;
-    return currentSurface.makeImageSnapshot();
+    return [
+      permanentSurface.makeImageSnapshot(),
+      recentSurface.makeImageSnapshot(),
+    ];
   }
 
   function dispose() {
     pathsByRegion.forEach(path => path.dispose());
     permanentSurface.dispose();
-    currentSurface.dispose();
+    recentSurface.dispose();
   }
 
   return { renderDrawing, dispose };

@@ -6,19 +6,22 @@ import { PAGE_SIZE } from './paper';
 const FILL_OVERLAP = 2;
 
 /** A span is a run of pixels without ink, from `left` up to but excluding `right`. */
-function findRowSpans(inkMap, y) {
-  const row = inkMap.subarray(y * PAGE_SIZE, (y + 1) * PAGE_SIZE);
-  // Locals, because Hermes resolves an imported binding on every access.
+function findRowSpans(pixels, y) {
+  const pixelStride = pixels.length / (PAGE_SIZE * PAGE_SIZE);
+  const rowStart = y * PAGE_SIZE * pixelStride + pixelStride - 1;
+  const rowEnd = rowStart + PAGE_SIZE * pixelStride;
+  // A local, because reading an import is a property lookup for every pixel.
   const threshold = INK_THRESHOLD;
-  const width = PAGE_SIZE;
   const spans = [];
-  for (let x = 0; x < width; x++) {
-    const left = x;
-    while (x < width && row[x] < threshold) {
-      x++;
+  for (let offset = rowStart; offset < rowEnd; offset += pixelStride) {
+    const spanStart = offset;
+    while (offset < rowEnd && pixels[offset] < threshold) {
+      offset += pixelStride;
     }
-    if (x > left) {
-      const span = { y, left, right: x, region: null };
+    if (offset > spanStart) {
+      const left = (spanStart - rowStart) / pixelStride;
+      const right = (offset - rowStart) / pixelStride;
+      const span = { y, left, right, region: null };
       span.region = { spans: [span] };
       spans.push(span);
     }
@@ -55,11 +58,14 @@ function connectRows(upperSpans, lowerSpans) {
   }
 }
 
-/** Returns the spans of each row. Connected spans share one `region` object. */
-export function createRegionIndex(inkMap) {
-  const spansByRow = [findRowSpans(inkMap, 0)];
+/**
+ * Returns the spans of each row; connected spans share one `region` object.
+ * `pixels` is an ink map, or RGBA pixels that have one as their alpha channel.
+ */
+export function createRegionIndex(pixels) {
+  const spansByRow = [findRowSpans(pixels, 0)];
   for (let y = 1; y < PAGE_SIZE; y++) {
-    spansByRow.push(findRowSpans(inkMap, y));
+    spansByRow.push(findRowSpans(pixels, y));
     connectRows(spansByRow[y - 1], spansByRow[y]);
   }
   return spansByRow;

@@ -1,4 +1,10 @@
-import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+} from '@shopify/react-native-skia';
 import { PAGE_RECT, PAGE_SIZE } from './paper';
 
 /**
@@ -51,4 +57,13 @@ export function decodePageImage(base64) {
   );
   image.dispose();
   return pageImage;
+}
+
+export function readRgbaPixels(image) {
+  return image.readPixels(0, 0, {
+    width: image.width(),
+    height: image.height(),
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
 }

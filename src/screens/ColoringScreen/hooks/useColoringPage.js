@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectDrawing } from '../../../state/coloring/coloringSlice';
 import {
@@ -7,7 +8,7 @@ import {
 } from '../../../state/coloring/pageThunks';
 import { disposeColoringPage } from '../../../utils/coloring/coloringPage';
 
-const RENDER_DELAY_MS = 2000;
+const RENDER_DELAY_MS = 5000;
 
 /** Opens the card's page, and keeps its rendered file current. `page` is null until it is open. */
 export function useColoringPage(cardId) {
@@ -38,16 +39,18 @@ export function useColoringPage(cardId) {
     };
   }, [dispatch, cardId, hasFailed]);
 
-  // A killed app never closes the page, so each pause renders it too.
+  // A killed app never closes the page, so a pause or leaving the app renders it too.
   useEffect(() => {
     if (!page) {
       return undefined;
     }
-    const timeoutId = setTimeout(
-      () => dispatch(saveRenderedPage(cardId, page)),
-      RENDER_DELAY_MS,
-    );
-    return () => clearTimeout(timeoutId);
+    const renderPage = () => dispatch(saveRenderedPage(cardId, page));
+    const timeoutId = setTimeout(renderPage, RENDER_DELAY_MS);
+    const subscription = AppState.addEventListener('change', renderPage);
+    return () => {
+      clearTimeout(timeoutId);
+      subscription.remove();
+    };
   }, [dispatch, cardId, page, operations]);
 
   return { page, hasFailed, retryOpening: () => setHasFailed(false) };

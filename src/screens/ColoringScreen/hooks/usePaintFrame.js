@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-// Skia may still have a frame queued that draws the image.
-function disposeAfterFrame(image) {
-  requestAnimationFrame(() => image?.dispose());
+// Skia may still have a frame queued that draws the images.
+function disposeAfterFrame(images) {
+  requestAnimationFrame(() => images.forEach(image => image.dispose()));
 }
 
 function renderFrame(paintLayer, drawing, previousFrame) {
@@ -11,26 +11,26 @@ function renderFrame(paintLayer, drawing, previousFrame) {
     previousFrame && operations.length > previousFrame.operations.length;
   return {
     operations,
-    image: paintLayer.renderDrawing(drawing),
-    previousImage: previousFrame?.image,
+    images: paintLayer.renderDrawing(drawing),
+    previousImages: previousFrame?.images ?? [],
     addedOperation: isAddition ? operations.at(-1) : null,
   };
 }
 
-/** Returns the drawing's `image`, the `previousImage`, and the `addedOperation` between them. */
+/** Returns the drawing's `images`, the `previousImages`, and the `addedOperation` between them. */
 export function usePaintFrame(paintLayer, drawing) {
   const [frame, setFrame] = useState(() => renderFrame(paintLayer, drawing));
-  const imageRef = useRef(null);
+  const imagesRef = useRef(null);
 
   if (frame.operations !== drawing.operations) {
     setFrame(renderFrame(paintLayer, drawing, frame));
   }
 
   useEffect(() => {
-    imageRef.current = frame.image;
-    return () => disposeAfterFrame(frame.previousImage);
+    imagesRef.current = frame.images;
+    return () => disposeAfterFrame(frame.previousImages);
   }, [frame]);
-  useEffect(() => () => disposeAfterFrame(imageRef.current), []);
+  useEffect(() => () => disposeAfterFrame(imagesRef.current), []);
 
   return frame;
 }

@@ -10,6 +10,8 @@ export default [
       eqeqeq: 'error',
       'func-style': ['error', 'declaration'],
       'max-lines': ['error', 300],
+      // A Vitest fixture without dependencies must still destructure its context.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
     },

@@ -47,7 +47,6 @@ export async function startServer({
 
   return {
     port: httpServer.port,
-    dependencies,
 
     async close() {
       logger.info('Server stopping');

@@ -6,7 +6,7 @@ import { getClientAddress } from '../middleware/addressRateLimit.js';
 import { allowGuestOrAccount } from '../middleware/authentication.js';
 import { validateRequest } from '../middleware/validation.js';
 import { askQuestion } from './askQuestion.js';
-import { parseQuestion, redactQuestion } from './questionText.js';
+import { assertQuestionLength, redactQuestion } from './questionText.js';
 
 /** Returns a signal that aborts at the deadline or when the client disconnects. */
 function createRequestSignal(response, timeoutSeconds) {
@@ -35,6 +35,7 @@ export function createAskRouter(dependencies) {
     validateRequest(),
     async (request, response) => {
       const { body } = request;
+      assertQuestionLength(body.question);
       const { card, ...result } = await askQuestion(dependencies, {
         account: request.account,
         installId: body.installId,
@@ -42,7 +43,7 @@ export function createAskRouter(dependencies) {
         localDate: body.localDate,
         question: {
           id: body.questionId?.toLowerCase() ?? randomUUID(),
-          text: redactQuestion(parseQuestion(body.question)),
+          text: redactQuestion(body.question),
           askedAt: new Date(),
           ageAtAsk: body.age,
           language: body.language,

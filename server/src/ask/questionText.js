@@ -6,8 +6,7 @@ const MAX_QUESTION_LENGTH = 200;
 const MAX_REDACTED_LENGTH = 1000;
 const VISIBLE_CHARACTER = /[^ \p{Default_Ignorable_Code_Point}]/u;
 
-/** Returns the normalized question. Throws if it is empty or too long. */
-export function parseQuestion(text) {
+function normalizeQuestion(text) {
   const question = text
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -15,16 +14,21 @@ export function parseQuestion(text) {
   if (!VISIBLE_CHARACTER.test(question)) {
     throw new ApiError('question_empty');
   }
-  const codePointCount = [...question].length;
+  return question;
+}
+
+export function assertQuestionLength(text) {
+  const codePointCount = [...normalizeQuestion(text)].length;
   if (codePointCount > MAX_QUESTION_LENGTH) {
     throw new ApiError('question_too_long', {
       message: `question has ${codePointCount} code points; the limit is ${MAX_QUESTION_LENGTH}`,
     });
   }
-  return question;
 }
 
+/** Returns the only form of a question that is stored or sent to an AI service. Throws if it is blank. */
 export function redactQuestion(text) {
-  // A placeholder can be longer than the text that it replaces.
-  return [...redactPersonalData(text)].slice(0, MAX_REDACTED_LENGTH).join('');
+  const redactedText = redactPersonalData(normalizeQuestion(text));
+  // Normalization and placeholders can lengthen the text.
+  return [...redactedText].slice(0, MAX_REDACTED_LENGTH).join('');
 }

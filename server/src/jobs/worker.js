@@ -7,6 +7,7 @@ const POLL_INTERVAL_MS = 1000;
  * Runs up to `concurrency` jobs of one queue as handleJob(data, signal).
  * pg-boss's own `work` fetches nothing until a whole batch ends, and fails the
  * batch as one, so one slow picture would delay or repeat the others.
+ * A finished job is deleted, because pg-boss would archive its ids for a week.
  */
 export function startWorker({
   boss,
@@ -27,6 +28,13 @@ export function startWorker({
     logger.warn('Job failed', { queueName, error: serializeError(error) });
   }
 
+  async function failJob(job) {
+    await boss.fail(queueName, job.id);
+    if (job.retryCount === job.retryLimit) {
+      await boss.deleteJob(queueName, job.id);
+    }
+  }
+
   async function runJob(job, controller) {
     const timeout = setTimeout(
       () => controller.abort(new Error('The job exceeded expireInSeconds')),
@@ -34,12 +42,11 @@ export function startWorker({
     );
     try {
       await handleJob(job.data, controller.signal);
-      // A completed job would keep its ids in the pg-boss archive for a week.
       await boss.deleteJob(queueName, job.id);
     } catch (error) {
       logError(error);
       // If this fails too, pg-boss retries the job when it expires.
-      await boss.fail(queueName, job.id).catch(logError);
+      await failJob(job).catch(logError);
     } finally {
       clearTimeout(timeout);
     }
@@ -61,7 +68,10 @@ export function startWorker({
       const batchSize = concurrency - activeJobs.size;
       if (batchSize > 0) {
         // On a database error, fetch resolves with no jobs.
-        const jobs = await boss.fetch(queueName, { batchSize });
+        const jobs = await boss.fetch(queueName, {
+          batchSize,
+          includeMetadata: true,
+        });
         jobs.forEach(startJob);
       }
       // The only rejection is the abort from requestPoll.

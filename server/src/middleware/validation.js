@@ -12,6 +12,17 @@ const openApiMiddleware = OpenApiValidator.middleware({
   fileUploader: false,
 });
 
+// The validator expands `ids[a]` into an object, and then throws a TypeError on it.
+function rejectNestedQuery(request, _response, next) {
+  const name = Object.keys(request.query).find(key => key.includes('['));
+  if (name) {
+    throw new ApiError('invalid_request', {
+      message: `/query/${name}: Unknown query parameter`,
+    });
+  }
+  next();
+}
+
 // PostgreSQL cannot store either kind of character.
 function assertStorableText(value, path) {
   if (typeof value === 'string') {
@@ -36,6 +47,7 @@ function rejectUnstorableText(request, _response, next) {
 export function validateRequest({ maxBodySize = '64kb' } = {}) {
   return [
     express.json({ limit: maxBodySize, inflate: false }),
+    rejectNestedQuery,
     openApiMiddleware,
     rejectUnstorableText,
   ];

@@ -20,7 +20,7 @@ async function deleteExpiredData(database) {
   await deleteOldReports(database, REPORT_RETENTION_DAYS);
   await deleteCrashReportsBefore(
     database,
-    getUtcDate(-CRASH_REPORT_RETENTION_DAYS),
+    getUtcDate(1 - CRASH_REPORT_RETENTION_DAYS),
   );
   // A request that started before midnight can still confirm a slot dated two days ago.
   await deleteQuotaSlotsBefore(database, getUtcDate(-2));

@@ -21,7 +21,8 @@ const SCALE_BY_ANDROID_DENSITY = {
   xxhdpi: 3,
   xxxhdpi: 4,
 };
-const IOS_LAUNCH_IMAGE_POINTS = 180;
+// In points and dp. Equal to the size in src/screens/LaunchScreen, so the mascot does not jump.
+const LAUNCH_MASCOT_SIZE = 160;
 
 // Limbs are omitted: they are illegible at icon sizes.
 const OUTER_SHAPES = [parts.stem, parts.leftLeaf, parts.rightLeaf, parts.body];
@@ -119,7 +120,7 @@ async function writeAndroidImages() {
       'drawable',
       'launch_mascot',
       288,
-      scaleAroundCenter(0.6, MASCOT_SVG_BY_POSE.happy),
+      scaleAroundCenter(LAUNCH_MASCOT_SIZE / 288, MASCOT_SVG_BY_POSE.happy),
     ],
   ];
   for (const [density, scale] of Object.entries(SCALE_BY_ANDROID_DENSITY)) {
@@ -153,10 +154,7 @@ async function writeIosImages() {
   }
   for (const scale of [2, 3]) {
     await writeImage(
-      rasterizeMarkup(
-        MASCOT_SVG_BY_POSE.happy,
-        IOS_LAUNCH_IMAGE_POINTS * scale,
-      ),
+      rasterizeMarkup(MASCOT_SVG_BY_POSE.happy, LAUNCH_MASCOT_SIZE * scale),
       IOS_DIRECTORY,
       `LaunchMascot.imageset/LaunchMascot@${scale}x.png`,
     );

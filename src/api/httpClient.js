@@ -30,17 +30,18 @@ export function createHttpClient({
 
   async function runGuardedRequest(
     performRequest,
-    { requiresConsent = true, token = getSessionToken() } = {},
+    { requiresConsent = true, token: explicitToken } = {},
   ) {
     if (requiresConsent && !hasConsent()) {
       throw new AppError('consent_required', 'consentGivenAt is null');
     }
-    const initialToken = getSessionToken();
+    const usesSession = explicitToken === undefined;
+    const token = usesSession ? getSessionToken() : explicitToken;
     try {
       const headers = token ? { Authorization: `Bearer ${token}` } : {};
       const result = await performRequest(headers);
       // Otherwise one account's response would be stored as another's.
-      if (getSessionToken() !== initialToken) {
+      if (usesSession && token !== getSessionToken()) {
         throw new AppError('session_changed', 'The session token changed');
       }
       return result;

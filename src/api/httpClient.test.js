@@ -101,3 +101,13 @@ it('discards a response that arrives after the account changed', async () => {
     code: 'session_changed',
   });
 });
+
+it('accepts a sign-in during which the previous token expired', async () => {
+  const { api, getSessionToken } = createTestApi();
+  mockServer.onAny().reply(() => {
+    getSessionToken.mockReturnValue(null);
+    return [200, { token: 'token-2' }];
+  });
+
+  expect(await api.signIn({})).toEqual({ token: 'token-2' });
+});

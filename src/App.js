@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,6 +13,7 @@ import { RecoveryScreen } from './screens/RecoveryScreen';
 import { recordCrash } from './state/analytics/analyticsThunks';
 import { subscribeToDevice } from './state/device/deviceThunks';
 import { openStore } from './state/store';
+import { i18n } from './translations';
 
 function renderCrashScreen(retryRender) {
   return <RecoveryScreen cause="crash" onRetry={retryRender} />;
@@ -56,9 +58,11 @@ export function App({ services, apiBaseUrl }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesContext value={services}>
-          <StatusBar barStyle="light-content" />
-          <StoreLoader services={services} apiBaseUrl={apiBaseUrl} />
-          <ToastHost />
+          <I18nextProvider i18n={i18n}>
+            <StatusBar barStyle="light-content" />
+            <StoreLoader services={services} apiBaseUrl={apiBaseUrl} />
+            <ToastHost />
+          </I18nextProvider>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -42,8 +42,10 @@ export function Screen({
           <View style={styles.body}>{children}</View>
         )}
         {footer && (
-          <View style={[styles.footer, isTablet && styles.tabletFooter]}>
-            {footer}
+          <View style={styles.footerBar}>
+            <View style={[styles.footer, isTablet && styles.tabletFooter]}>
+              {footer}
+            </View>
           </View>
         )}
       </SafeAreaView>
@@ -63,11 +65,12 @@ const useStyles = createStylesHook(colors => ({
   },
   tabletContent: { gap: spacing.xl, padding: spacing.xl },
   centered: { justifyContent: 'center' },
+  footerBar: { borderTopWidth: 1, borderColor: colors.border },
   footer: {
     width: '100%',
     maxWidth: contentWidths.form,
     alignSelf: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },

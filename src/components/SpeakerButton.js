@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 export function SpeakerButton({ text, language, ...iconButtonProps }) {
   const { t, i18n } = useTranslation();
   const { textToSpeech } = useServices();
-  const { isPlaying, togglePlayback } = usePlayback();
+  const { isPlaying, togglePlayback } = usePlayback(speakText);
 
   function speakText() {
     return textToSpeech.speakText(text, language ?? i18n.language);
@@ -20,7 +20,7 @@ export function SpeakerButton({ text, language, ...iconButtonProps }) {
     <IconButton
       icon={isPlaying ? 'stop' : 'volume-high'}
       label={isPlaying ? t('common.stopReading') : t('common.readAloud')}
-      onPress={() => togglePlayback(speakText)}
+      onPress={togglePlayback}
       {...iconButtonProps}
     />
   );

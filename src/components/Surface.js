@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { createStylesHook, radii, spacing } from '../theme';
 
-export function Surface({ style, children }) {
+export function Surface({ style, ...viewProps }) {
   const styles = useStyles();
-  return <View style={[styles.surface, style]}>{children}</View>;
+  return <View style={[styles.surface, style]} {...viewProps} />;
 }
 
 const useStyles = createStylesHook(colors => ({

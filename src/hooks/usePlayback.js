@@ -14,41 +14,44 @@ export function useStopPlayback() {
   );
 }
 
-/** Plays one sound at a time across the app, and stops it on unmount. */
-export function usePlayback() {
+/** Runs playSound as the app's only sound, and stops it on unmount. */
+export function usePlayback(playSound) {
   const stopPlayback = useStopPlayback();
   const [isPlaying, setIsPlaying] = useState(false);
-  const activeCountRef = useRef(0);
+  const isPlayingRef = useRef(false);
 
   useEffect(
     () => () => {
-      if (activeCountRef.current > 0) {
+      if (isPlayingRef.current) {
         stopPlayback();
       }
     },
     [stopPlayback],
   );
 
-  async function startPlayback(playSound) {
-    activeCountRef.current += 1;
-    setIsPlaying(true);
+  function updateIsPlaying(value) {
+    isPlayingRef.current = value;
+    setIsPlaying(value);
+  }
+
+  async function startPlayback() {
+    updateIsPlaying(true);
     try {
       await stopPlayback();
       await playSound();
     } catch {
       showErrorToast('playback_failed');
     }
-    activeCountRef.current -= 1;
-    setIsPlaying(activeCountRef.current > 0);
+    updateIsPlaying(false);
   }
 
-  function togglePlayback(playSound) {
-    if (isPlaying) {
+  function togglePlayback() {
+    if (isPlayingRef.current) {
       stopPlayback();
     } else {
-      startPlayback(playSound);
+      startPlayback();
     }
   }
 
-  return { isPlaying, startPlayback, togglePlayback };
+  return { isPlaying, togglePlayback };
 }

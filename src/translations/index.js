@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { DEFAULT_LANGUAGE } from '../config/languages';
 import deChild from './de/child.json';
 import deColoring from './de/coloring.json';
@@ -13,7 +12,7 @@ import esParent from './es/parent.json';
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   resources: {
     en: { translation: { ...enChild, ...enParent, coloring: enColoring } },
     de: { translation: { ...deChild, ...deParent, coloring: deColoring } },

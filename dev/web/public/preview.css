@@ -42,3 +42,9 @@ body {
   font-family: 'Andika', sans-serif;
   text-align: center;
 }
+
+/* The app draws its own focus border. */
+input:focus,
+textarea:focus {
+  outline: none;
+}

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CardBody } from '../../components/CardBody';
 import { CardPicture } from '../../components/CardPicture';
 import { Dialog } from '../../components/Dialog';
 import { ListGroup } from '../../components/ListGroup';
 import { InfoRow } from '../../components/ListRows';
 import { Screen } from '../../components/Screen';
-import { Surface } from '../../components/Surface';
 import { useDispatchWithToast } from '../../hooks/useDispatchWithToast';
 import { selectCardById } from '../../state/cards/cardsSlice';
 import { reportCard } from '../../state/questions/historyThunks';
@@ -41,9 +40,7 @@ export function CardReviewScreen({ route }) {
       }
     >
       <CardPicture card={card} size={PICTURE_SIZE} />
-      <Surface>
-        <AppText>{card.body}</AppText>
-      </Surface>
+      <CardBody card={card} variant="body" />
       {card.terms.length > 0 && (
         <ListGroup title={t('history.terms')}>
           {card.terms.map(({ term, definition }, index) => (

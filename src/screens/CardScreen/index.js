@@ -2,12 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CardBody } from '../../components/CardBody';
 import { CardPicture } from '../../components/CardPicture';
 import { Screen } from '../../components/Screen';
 import { SpokenMessage } from '../../components/SpokenMessage';
-import { Surface } from '../../components/Surface';
 import { useLayout } from '../../hooks/useLayout';
 import { recordEvent } from '../../state/analytics/analyticsThunks';
 import { selectCardById } from '../../state/cards/cardsSlice';
@@ -64,15 +63,10 @@ export function CardScreen({ navigation, route }) {
           {card.audioFileName && <PlayButton fileName={card.audioFileName} />}
         </View>
         <View style={[styles.column, isLandscape && styles.textColumn]}>
-          <Surface>
-            <AppText
-              variant={isPreReader ? 'readingLarge' : 'reading'}
-              accessibilityLanguage={card.language}
-              testID="card-body"
-            >
-              {card.body}
-            </AppText>
-          </Surface>
+          <CardBody
+            card={card}
+            variant={isPreReader ? 'readingLarge' : 'reading'}
+          />
           <SpokenMessage icon="sparkles-outline" text={t('card.disclaimer')} />
           {card.coloringPage && <ColoringPreview card={card} />}
           <Activities cardId={cardId} />

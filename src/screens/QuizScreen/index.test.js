@@ -39,7 +39,7 @@ it('ends with the score', async () => {
   }
 
   expect(
-    screen.getByText('You finished the quiz! You got 2 of 3 right.'),
+    screen.getByText('You got 2 of 3 right. Now you know them all!'),
   ).toBeOnTheScreen();
 });
 

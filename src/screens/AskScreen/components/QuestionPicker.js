@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { useLayout } from '../../../hooks/useLayout';
-import { usePlayback } from '../../../hooks/usePlayback';
 import { useServices } from '../../../hooks/useServices';
 import { selectCatalogTopics } from '../../../state/ask/askSelectors';
 import { spacing } from '../../../theme';
@@ -22,7 +21,6 @@ function TileGrid({ columnCount, children }) {
 export function QuestionPicker({ pickedText, onPick }) {
   const { t, i18n } = useTranslation();
   const { textToSpeech } = useServices();
-  const { startPlayback } = usePlayback();
   const { isLandscape } = useLayout();
   const topics = useSelector(selectCatalogTopics);
   const [openTopic, setOpenTopic] = useState(() =>
@@ -31,8 +29,9 @@ export function QuestionPicker({ pickedText, onPick }) {
     ),
   );
 
+  // A device without a voice must still pick, with no error on each tap.
   function speakText(text) {
-    startPlayback(() => textToSpeech.speakText(text, i18n.language));
+    Promise.allSettled([textToSpeech.speakText(text, i18n.language)]);
   }
 
   function handleTopicPress(topic) {

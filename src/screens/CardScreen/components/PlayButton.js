@@ -11,7 +11,7 @@ export function PlayButton({ fileName }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { audioPlayback, fileStorage } = useServices();
-  const { isPlaying, togglePlayback } = usePlayback();
+  const { isPlaying, togglePlayback } = usePlayback(playAudio);
 
   function playAudio() {
     dispatch(recordEvent('audio_played'));
@@ -23,7 +23,7 @@ export function PlayButton({ fileName }) {
       variant="yellow"
       icon={isPlaying ? 'stop' : 'play'}
       label={isPlaying ? t('card.stop') : t('card.play')}
-      onPress={() => togglePlayback(playAudio)}
+      onPress={togglePlayback}
       style={styles.button}
     />
   );

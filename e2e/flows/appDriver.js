@@ -1,17 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { LANGUAGE_NAMES } from '../../src/config/languages';
 import { i18n } from '../../src/translations';
+import { createLogin } from '../../test/app/testData';
 
 export const PIN = '1234';
 export const PAID_LOGIN = {
   email: 'paid@wonderpip.test',
   password: 'wonderpip-dev',
 };
-
-export function createLogin() {
-  return { email: `${randomUUID()}@example.com`, password: 'correct horse' };
-}
 
 /** A page object for the whole app. Controls are found by translation key. */
 export class AppDriver {

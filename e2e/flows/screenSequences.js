@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createLogin } from './appDriver';
+import { createLogin } from '../../test/app/testData';
 
 // The longest name, the longest language and the longest cards.
 const PROFILE = { language: 'de', childName: 'Maximiliane-Wilhelma', age: 12 };

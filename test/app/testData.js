@@ -1,3 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+export function createLogin() {
+  return { email: `${randomUUID()}@example.com`, password: 'correct horse' };
+}
+
 export function createSyncedCard(cardIndex = 1, overrides = {}) {
   const timestamp = new Date(Date.UTC(2027, 0, 1, 0, cardIndex)).toISOString();
   return {

@@ -94,9 +94,14 @@ describe('media jobs while one picture hangs', () => {
     );
   });
 
-  it('stay within MEDIA_JOB_CONCURRENCY', async ({ startApi, database }) => {
+  it('stay within MEDIA_JOB_CONCURRENCY', async ({
+    startApi,
+    fakeAiService,
+    database,
+  }) => {
     const guest = await startApi({ MEDIA_JOB_CONCURRENCY: '1' });
     await guest.createCard();
+    await waitForAiRequests(fakeAiService, 'image');
     const card = await guest.createCard();
     await guest.waitForMedia(card.audioUrl);
 

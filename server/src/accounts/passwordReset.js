@@ -29,14 +29,16 @@ export async function requestPasswordReset(
   const email = parseEmail(request.email);
   await rateLimiters.passwordResetsPerEmail.consumePoint(email);
   const account = await findAccountByEmail(database, email);
-  await jobQueue.enqueueJob(database, {
-    queueName: QUEUES.sendPasswordReset,
-    data: {
-      accountId: account?.id ?? null,
-      language: request.language ?? 'en',
+  await jobQueue.enqueueJobs(database, [
+    {
+      name: QUEUES.sendPasswordReset,
+      data: {
+        accountId: account?.id ?? null,
+        language: request.language ?? 'en',
+      },
+      expireInSeconds: JOB_TIMEOUT_SECONDS,
     },
-    expireInSeconds: JOB_TIMEOUT_SECONDS,
-  });
+  ]);
   jobQueue.notifyWorker(QUEUES.sendPasswordReset);
 }
 

@@ -24,6 +24,13 @@ function buildResponseFormat(stage) {
   };
 }
 
+const RESPONSE_FORMATS = Object.fromEntries(
+  Object.keys(STRUCTURED_OUTPUT_SCHEMAS).map(stage => [
+    stage,
+    buildResponseFormat(stage),
+  ]),
+);
+
 export async function requestStructuredOutput(
   service,
   { stage, systemPrompt, userContent, signal },
@@ -39,7 +46,7 @@ export async function requestStructuredOutput(
         { role: 'system', content: systemPrompt },
         { role: 'user', content: userContent },
       ],
-      response_format: buildResponseFormat(stage),
+      response_format: RESPONSE_FORMATS[stage],
     },
     { stage, maxByteCount: MAX_CHAT_BYTE_COUNT, signal },
   );

@@ -1,5 +1,5 @@
 import { v5 as uuidV5 } from 'uuid';
-import { findCard, hasTombstone, insertCard } from '../cards/cardQueries.js';
+import { getCardState, insertCard } from '../cards/cardQueries.js';
 import { lockUndeletedCard } from '../cards/cardDeletion.js';
 import { ApiError } from '../errors.js';
 import { enqueueMedia, notifyMediaWorkers } from '../media/mediaJobs.js';
@@ -21,14 +21,18 @@ function deriveCardId(subject, questionId) {
 
 /** Returns the outcome of an earlier request with the same questionId, or null. */
 async function findPreviousOutcome(database, { cardId, quota }) {
-  const card = await findCard(database, cardId);
+  const { card, isDeleted } = await getCardState(
+    database,
+    quota.accountId,
+    cardId,
+  );
   if (card) {
     if (card.accountId !== quota.accountId) {
       throw new ApiError('card_conflict');
     }
     return { status: 'ok', card };
   }
-  if (await hasTombstone(database, quota.accountId, cardId)) {
+  if (isDeleted) {
     throw new ApiError('card_deleted');
   }
   return null;

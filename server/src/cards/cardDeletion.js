@@ -2,7 +2,7 @@ import { lockAccount } from '../accounts/accountQueries.js';
 import { ApiError } from '../errors.js';
 import {
   deleteOwnedCard,
-  hasTombstone,
+  getCardState,
   insertTombstone,
 } from './cardQueries.js';
 
@@ -17,7 +17,8 @@ export function deleteCard(database, accountId, cardId) {
 /** Throws if cardId was deleted. Otherwise a concurrent deleteCard waits for the transaction. */
 export async function lockUndeletedCard(transaction, accountId, cardId) {
   await lockAccount(transaction, accountId);
-  if (await hasTombstone(transaction, accountId, cardId)) {
+  const { isDeleted } = await getCardState(transaction, accountId, cardId);
+  if (isDeleted) {
     throw new ApiError('card_deleted');
   }
 }

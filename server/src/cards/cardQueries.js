@@ -46,12 +46,23 @@ export async function updateCardMediaIds(database, card) {
   );
 }
 
-export async function findCard(database, cardId) {
+/**
+ * Returns { card, isDeleted }: the card with cardId, whoever owns it, and whether
+ * accountId has its tombstone. A null accountId is a guest, whose card any account
+ * may have claimed and deleted.
+ */
+export async function getCardState(database, accountId, cardId) {
   const { rows } = await database.query(
-    `SELECT ${CARD_COLUMNS} FROM cards WHERE id = $1`,
-    [cardId],
+    `SELECT tombstone."isDeleted", ${CARD_COLUMNS}
+     FROM (
+       SELECT count(*) > 0 AS "isDeleted" FROM card_tombstones
+       WHERE ($1::uuid IS NULL OR account_id = $1) AND card_id = $2
+     ) AS tombstone
+     LEFT JOIN cards ON cards.id = $2`,
+    [accountId, cardId],
   );
-  return rows[0];
+  const { isDeleted, ...card } = rows[0];
+  return { card: card.id ? card : null, isDeleted };
 }
 
 export async function listCards(database, accountId, { ids, after, limit }) {
@@ -90,13 +101,4 @@ export async function insertTombstone(database, accountId, cardId) {
     'INSERT INTO card_tombstones (account_id, card_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
     [accountId, cardId],
   );
-}
-
-/** A null accountId is a guest, whose card any account may have claimed and deleted. */
-export async function hasTombstone(database, accountId, cardId) {
-  const { rowCount } = await database.query(
-    'SELECT FROM card_tombstones WHERE ($1::uuid IS NULL OR account_id = $1) AND card_id = $2',
-    [accountId, cardId],
-  );
-  return rowCount > 0;
 }

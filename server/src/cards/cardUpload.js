@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { redactQuestion } from '../ask/questionText.js';
 import { ApiError } from '../errors.js';
-import { hasMedia, insertMedia } from '../media/mediaQueries.js';
+import { hasMedia, insertReadyMedia } from '../media/mediaQueries.js';
 import {
   decodeUploadedAudio,
   decodeUploadedImage,
 } from '../media/mediaUpload.js';
 import { lockUndeletedCard } from './cardDeletion.js';
 import {
-  findCard,
+  getCardState,
   insertOrClaimCard,
   updateCardMediaIds,
 } from './cardQueries.js';
@@ -48,7 +48,7 @@ async function storeMissingMedia(transaction, cardId, mediaId, uploadedMedia) {
     return mediaId;
   }
   const id = randomUUID();
-  await insertMedia(transaction, { ...uploadedMedia, id, cardId });
+  await insertReadyMedia(transaction, { ...uploadedMedia, id, cardId });
   return id;
 }
 
@@ -60,7 +60,7 @@ export async function uploadCard(database, accountId, upload) {
   return database.runTransaction(async transaction => {
     await lockUndeletedCard(transaction, accountId, upload.id);
     await insertOrClaimCard(transaction, uploadedCard);
-    const card = await findCard(transaction, upload.id);
+    const { card } = await getCardState(transaction, accountId, upload.id);
     if (card.accountId !== accountId) {
       throw new ApiError('card_conflict');
     }

@@ -5,7 +5,7 @@ import {
   generateMediaFile,
   notifyMediaWorkers,
 } from '../media/mediaJobs.js';
-import { insertMedia } from '../media/mediaQueries.js';
+import { insertReadyMedia } from '../media/mediaQueries.js';
 import {
   deleteCatalogContent,
   insertCatalogContent,
@@ -68,7 +68,7 @@ export async function generateCatalogEntry(
   );
   await database.runTransaction(async transaction => {
     for (const media of readyMedia) {
-      await insertMedia(transaction, media);
+      await insertReadyMedia(transaction, media);
     }
     await deleteCatalogContent(transaction, entry);
     await insertCatalogContent(transaction, entry, content);

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { ApiError } from '../errors.js';
+import { computeSha256 } from '../hashing.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -23,10 +24,17 @@ function throwTranslatedError(error) {
   throw error;
 }
 
+// PostgreSQL parses and plans a named statement once per connection.
+function toPreparedStatement(text, values) {
+  return { name: computeSha256(text), text, values };
+}
+
 function createQueryable(poolOrClient) {
   return {
     query: (statement, values) =>
-      poolOrClient.query(statement, values).catch(throwTranslatedError),
+      poolOrClient
+        .query(values ? toPreparedStatement(statement, values) : statement)
+        .catch(throwTranslatedError),
   };
 }
 

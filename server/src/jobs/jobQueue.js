@@ -49,12 +49,9 @@ export async function startJobQueue({ database, logger, retryDelaySeconds }) {
   const workers = new Map();
 
   return {
-    /** Inserts the job through queryable, which can be a transaction. */
-    enqueueJob(queryable, { queueName, data, ...options }) {
-      return boss.send(queueName, data, {
-        ...options,
-        db: toPgBossDatabase(queryable),
-      });
+    /** Inserts pg-boss job objects through queryable, which can be a transaction. */
+    enqueueJobs(queryable, jobs) {
+      return boss.insert(jobs, { db: toPgBossDatabase(queryable) });
     },
 
     /** Starts committed jobs without waiting for the next poll. */

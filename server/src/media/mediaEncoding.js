@@ -7,6 +7,9 @@ const MAX_INPUT_PIXEL_COUNT = 4096 * 4096;
 // Images are untrusted input, and sharp would also render SVG.
 const IMAGE_FORMATS = ['jpeg', 'png', 'webp'];
 
+// No image is processed twice, so the cache would only hold memory.
+sharp.cache(false);
+
 /** Returns a JPEG without metadata. Throws unless bytes is a complete JPEG, PNG or WebP. */
 export async function encodeCardImage(bytes) {
   const image = sharp(bytes, { limitInputPixels: MAX_INPUT_PIXEL_COUNT });

@@ -7,7 +7,7 @@ import {
   completePendingMedia,
   deletePendingMedia,
   findPendingMedia,
-  insertMedia,
+  insertPendingMedia,
 } from './mediaQueries.js';
 
 const MEDIA_KINDS = {
@@ -32,15 +32,19 @@ export async function enqueueMedia(
   transaction,
   { cardId, pendingMedia },
 ) {
-  for (const media of pendingMedia) {
-    await insertMedia(transaction, { ...media, cardId });
-    await jobQueue.enqueueJob(transaction, {
-      queueName: MEDIA_KINDS[media.kind].queueName,
+  if (pendingMedia.length === 0) {
+    return;
+  }
+  await insertPendingMedia(transaction, cardId, pendingMedia);
+  await jobQueue.enqueueJobs(
+    transaction,
+    pendingMedia.map(media => ({
+      name: MEDIA_KINDS[media.kind].queueName,
       data: { mediaId: media.id },
       expireInSeconds: config.jobs.mediaTimeoutSeconds,
       deadLetter: QUEUES.discardMedia,
-    });
-  }
+    })),
+  );
 }
 
 export function notifyMediaWorkers({ jobQueue }, pendingMedia) {

@@ -1,15 +1,15 @@
-export async function insertMedia(database, media) {
+export async function insertPendingMedia(database, cardId, pendingMedia) {
   await database.query(
-    `INSERT INTO media (id, card_id, kind, generation_input, content_type, bytes)
-     VALUES ($1, $2, $3, $4, $5, $6)`,
-    [
-      media.id,
-      media.cardId,
-      media.kind,
-      media.generationInput,
-      media.contentType,
-      media.bytes,
-    ],
+    `INSERT INTO media (card_id, id, kind, generation_input)
+     SELECT $1, * FROM jsonb_to_recordset($2) AS (id uuid, kind text, "generationInput" jsonb)`,
+    [cardId, JSON.stringify(pendingMedia)],
+  );
+}
+
+export async function insertReadyMedia(database, media) {
+  await database.query(
+    'INSERT INTO media (id, card_id, kind, content_type, bytes) VALUES ($1, $2, $3, $4, $5)',
+    [media.id, media.cardId, media.kind, media.contentType, media.bytes],
   );
 }
 

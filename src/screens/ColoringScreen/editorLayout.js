@@ -5,6 +5,7 @@ import { PALETTE } from '../../utils/coloring/palette';
 const COLOR_COUNT = Object.keys(PALETTE).length;
 const PALETTE_LINE_COUNTS = [1, 2, 3, 4];
 const TABLET_CELL_SIZE = 76;
+const READ_ONLY_NOTE_SIZE = 250;
 // The canvas gives up at most this share of its size to show more colors.
 const MAX_CANVAS_REDUCTION = 0.15;
 
@@ -24,11 +25,14 @@ export function computeEditorLayout({ width, height, isTablet }) {
       )
     : touchTargets.child;
 
-  function getCanvasSize(lineCount) {
+  function fitCanvasBeside(panelSize) {
     const actionBarSize = touchTargets.child + padding;
-    const toolPanelSize = (1 + lineCount) * cellSize + 3 * padding;
-    const freeSize = Math.max(width, height) - actionBarSize - toolPanelSize;
+    const freeSize = Math.max(width, height) - actionBarSize - panelSize;
     return Math.floor(Math.min(freeSize - 2 * padding, maxCanvasSize));
+  }
+
+  function getCanvasSize(lineCount) {
+    return fitCanvasBeside((1 + lineCount) * cellSize + 3 * padding);
   }
 
   const paletteLineCount =
@@ -45,5 +49,6 @@ export function computeEditorLayout({ width, height, isTablet }) {
     cellSize,
     paletteLineCount,
     canvasSize: getCanvasSize(paletteLineCount),
+    readOnlyCanvasSize: fitCanvasBeside(READ_ONLY_NOTE_SIZE),
   };
 }

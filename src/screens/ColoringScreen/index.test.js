@@ -66,7 +66,13 @@ function getOperations() {
   return getDrawing(device.store).operations;
 }
 
-jest.useFakeTimers({ advanceTimers: true });
+beforeAll(() => {
+  jest.useFakeTimers({ advanceTimers: true });
+});
+
+afterAll(() => {
+  jest.useRealTimers();
+});
 
 beforeEach(() => openPaidDevice());
 

@@ -54,7 +54,10 @@ export function createPaintLayer(regionIndex) {
 
   function drawOperations(surface, operations) {
     const canvas = surface.getCanvas();
-    for (const operation of operations) {
+    const lastClearIndex = operations.findLastIndex(
+      ({ type }) => type === 'clear',
+    );
+    for (const operation of operations.slice(Math.max(lastClearIndex, 0))) {
       canvas.save();
       if (operation.type === 'fill' || operation.isClipped) {
         clipToRegion(canvas, operation.origin);

@@ -97,6 +97,16 @@ it('erases only under the stroke', () => {
   expect(renderColors(operations, [150, 300])).toEqual([WHITE, BLUE]);
 });
 
+it('shows only the operations after a clear', () => {
+  const operations = [
+    createFill(20, BLUE),
+    { type: 'clear' },
+    createStroke(50, 60),
+  ];
+
+  expect(renderColors(operations, [55, 300])).toEqual([RED, WHITE]);
+});
+
 it('adds an operation over the earlier ones', () => {
   const fill = createFill(20, BLUE);
   renderColors([fill]);

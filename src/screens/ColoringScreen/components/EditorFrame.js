@@ -14,11 +14,18 @@ import {
 import { useEditorLayout } from '../hooks/useEditorLayout';
 
 /** Shows `children` on the paper, `note` beside it and `warning` over it. */
-export function EditorFrame({ actions, tools, note, warning, children }) {
+export function EditorFrame({
+  canvasSize,
+  actions,
+  tools,
+  note,
+  warning,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const goBack = useGoBack();
-  const { isLandscape, padding, canvasSize } = useEditorLayout();
+  const { isLandscape, padding } = useEditorLayout();
   const mainAxis = isLandscape ? styles.row : null;
   const crossAxis = isLandscape ? null : styles.row;
   const [startEdge, endEdge, ...sideEdges] = isLandscape

@@ -19,8 +19,9 @@ import { ToolPicker } from './ToolPicker';
 export function PageEditor({ card, page }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { canvasSize } = useEditorLayout();
+  const layout = useEditorLayout();
   const isEditable = useIsSubscriptionActive();
+  const canvasSize = isEditable ? layout.canvasSize : layout.readOnlyCanvasSize;
   const drawing = useSelector(state => selectDrawing(state, card.id));
   const { viewport, isZoomed, resetZoom } = useViewport();
   const { toolSettings, chooseTool, chooseColor, setIsClipped } =
@@ -36,13 +37,6 @@ export function PageEditor({ card, page }) {
 
   const actions = (
     <>
-      {isZoomed && (
-        <HeaderButton
-          icon="contract"
-          label={t('coloring.resetZoom')}
-          onPress={resetZoom}
-        />
-      )}
       {isEditable && page && (
         <EditActions
           cardId={card.id}
@@ -51,6 +45,12 @@ export function PageEditor({ card, page }) {
           onClippingChange={setIsClipped}
         />
       )}
+      <HeaderButton
+        icon="contract"
+        label={t('coloring.resetZoom')}
+        isDisabled={!isZoomed}
+        onPress={resetZoom}
+      />
     </>
   );
   const tools = isEditable && (
@@ -66,6 +66,7 @@ export function PageEditor({ card, page }) {
 
   return (
     <EditorFrame
+      canvasSize={canvasSize}
       actions={actions}
       tools={tools}
       note={isEditable ? null : t('coloring.readOnly')}

@@ -57,11 +57,10 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.md,
-    backgroundColor: colors.violetSoft,
-  },
-  chosenButton: {
     borderWidth: 3,
-    borderColor: colors.text,
-    backgroundColor: colors.yellow,
+    borderColor: colors.border,
+    // Light in both schemes, so that a tool with dark paint stays visible.
+    backgroundColor: colors.paper,
   },
+  chosenButton: { borderColor: colors.text, backgroundColor: colors.yellow },
 }));

@@ -4,7 +4,7 @@ const noto = require('@iconify-json/noto/icons.json');
 const sharp = require('sharp');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../src/assets/picker');
-const PICTURE_SIZE = 320;
+const PICTURE_SIZE = 420;
 
 // The keys are the topic and question ids of server/src/catalog/catalog.json.
 const ICON_NAME_BY_ID = {

@@ -32,7 +32,8 @@ export function HeroLayout({ heading, cornerAction, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height, isLandscape, isShort } = useLayout();
-  const mascotSize = height * (isShort && !isLandscape ? 0.2 : 0.3);
+  const portraitFraction = isShort ? 0.19 : 0.3;
+  const mascotSize = height * (isLandscape ? 0.45 : portraitFraction);
 
   return (
     <ScrollView

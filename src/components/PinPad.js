@@ -34,7 +34,7 @@ function PinDots({ digitCount }) {
 export function PinPad({ prompt, hint, errorText, isDisabled, onComplete }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isShort } = useLayout();
+  const { isShort, isLandscapePhone } = useLayout();
   const [pin, setPin] = useState('');
   const areKeysDisabled = isDisabled || pin.length === PIN_LENGTH;
   const keyStyle = [
@@ -54,19 +54,27 @@ export function PinPad({ prompt, hint, errorText, isDisabled, onComplete }) {
   }
 
   return (
-    <View style={styles.pad}>
-      <AppText variant="heading" isCentered>
-        {prompt}
-      </AppText>
-      <AppText
-        color={errorText ? 'danger' : 'textSecondary'}
-        isCentered
-        style={styles.hint}
+    <View style={[styles.pad, isLandscapePhone && styles.row]}>
+      <View style={[styles.section, styles.prompt]}>
+        <AppText variant="heading" isCentered>
+          {prompt}
+        </AppText>
+        <AppText
+          color={errorText ? 'danger' : 'textSecondary'}
+          isCentered
+          style={styles.hint}
+        >
+          {errorText ?? hint}
+        </AppText>
+        <PinDots digitCount={pin.length} />
+      </View>
+      <View
+        style={[
+          styles.section,
+          styles.keys,
+          isLandscapePhone && styles.compactKeys,
+        ]}
       >
-        {errorText ?? hint}
-      </AppText>
-      <PinDots digitCount={pin.length} />
-      <View style={styles.keys}>
         {DIGITS.map(digit => (
           <Touchable
             key={digit}
@@ -92,7 +100,10 @@ export function PinPad({ prompt, hint, errorText, isDisabled, onComplete }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  pad: { width: '100%', maxWidth: 360, alignSelf: 'center', gap: spacing.xs },
+  pad: { alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', gap: spacing.lg },
+  section: { flexShrink: 1, width: '100%', maxWidth: 360 },
+  prompt: { gap: spacing.xs },
   hint: { minHeight: 48 },
   dots: {
     flexDirection: 'row',
@@ -115,6 +126,7 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'flex-end',
     rowGap: spacing.md,
   },
+  compactKeys: { rowGap: spacing.xs },
   key: {
     width: '29.3%',
     marginHorizontal: '2%',

@@ -12,6 +12,7 @@ export function useLayout() {
     isTablet: Math.min(width, height) >= MIN_TABLET_SIZE,
     isLandscape: width > height,
     isShort: height <= MAX_SHORT_HEIGHT,
+    isLandscapePhone: width > height && height < MIN_TABLET_SIZE,
     // Large text leaves as little room for words as a small screen does.
     isNarrow: width / fontScale <= MAX_NARROW_WIDTH,
   };

@@ -18,7 +18,7 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
 };
 
-const TABLET_FONT_SCALE = 1.2;
+const TABLET_FONT_SCALE = 1.25;
 
 export const tabletTypography = Object.fromEntries(
   Object.entries(typography).map(([variant, style]) => [

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { SpokenMessage } from '../../components/SpokenMessage';
 import { Tabs } from '../../components/Tabs';
 import { useClockSelector } from '../../hooks/useClockSelector';
+import { useLayout } from '../../hooks/useLayout';
 import {
   selectAskMessageCode,
   selectDraftErrorCode,
@@ -23,6 +24,7 @@ import { useResultNavigation } from './hooks/useResultNavigation';
 export function AskScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { isLandscapePhone } = useLayout();
   const isPreReader = useSelector(selectIsPreReader);
   const { draftText, isGeneratingCard } = useSelector(selectAsk);
   const draftErrorCode = useSelector(selectDraftErrorCode);
@@ -56,19 +58,23 @@ export function AskScreen() {
       </Screen>
     );
   }
+
+  // In landscape, a phone's keyboard and a pinned button would hide the field.
+  const isSendButtonPinned = mode === 'pick' || !isLandscapePhone;
+  const sendButton = (
+    <Button
+      variant="yellow"
+      icon="paper-plane"
+      label={t('ask.send')}
+      isDisabled={!canSend}
+      onPress={submitQuestion}
+    />
+  );
   return (
     <Screen
       {...screenProps}
       contentWidth={mode === 'pick' ? 'wide' : 'list'}
-      footer={
-        <Button
-          variant="yellow"
-          icon="paper-plane"
-          label={t('ask.send')}
-          isDisabled={!canSend}
-          onPress={submitQuestion}
-        />
-      }
+      footer={isSendButtonPinned && sendButton}
     >
       <Tabs
         tabs={[
@@ -83,6 +89,7 @@ export function AskScreen() {
       ) : (
         <QuestionField onSubmit={submitQuestion} />
       )}
+      {!isSendButtonPinned && sendButton}
       <SpokenMessage icon="eye-outline" text={t('ask.parentCanSee')} />
     </Screen>
   );

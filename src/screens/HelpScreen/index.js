@@ -24,7 +24,7 @@ export function HelpScreen() {
       <SpokenMessage
         text={t('help.emergency')}
         variant="reading"
-        backgroundColor="yellowSoft"
+        backgroundColor="highlight"
         isAnnounced
       />
       <SpokenMessage

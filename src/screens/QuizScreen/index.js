@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
 import { CardPicture } from '../../components/CardPicture';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { SpokenMessage } from '../../components/SpokenMessage';
 import { useLayout } from '../../hooks/useLayout';
 import { selectCardById } from '../../state/cards/cardsSlice';
+import { spacing } from '../../theme';
 import { QuizFeedback } from './components/QuizFeedback';
 import { QuizOption } from './components/QuizOption';
 import { QuizScore } from './components/QuizScore';
@@ -14,7 +15,8 @@ import { useQuiz } from './hooks/useQuiz';
 
 export function QuizScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { height, isShort, isTablet } = useLayout();
+  const { height, isShort, isTablet, isLandscape, isLandscapePhone } =
+    useLayout();
   const card = useSelector(state => selectCardById(state, route.params.cardId));
   const { itemIndex, chosenIndex, correctCount, chooseOption, showNextItem } =
     useQuiz(card.quiz);
@@ -33,53 +35,64 @@ export function QuizScreen({ navigation, route }) {
       </Screen>
     );
   }
+
+  const feedback = isAnswered && (
+    <QuizFeedback
+      item={item}
+      chosenIndex={chosenIndex}
+      language={card.language}
+      onNext={showNextItem}
+    />
+  );
   return (
     <Screen
       key={itemIndex}
       title={t('quiz.title')}
-      footer={
-        isAnswered && (
-          <>
-            <QuizFeedback
-              item={item}
-              chosenIndex={chosenIndex}
-              language={card.language}
-            />
-            <Button
-              variant="yellow"
-              icon="arrow-forward"
-              label={t('common.next')}
-              onPress={showNextItem}
-            />
-          </>
-        )
-      }
+      contentWidth={isLandscape ? 'wide' : 'list'}
+      footer={!isLandscapePhone && feedback}
     >
       <ProgressBar
         label={t('quiz.progress', { itemNumber: itemIndex + 1, itemCount })}
         fraction={(itemIndex + 1) / itemCount}
       />
-      {!isShort && (
-        <CardPicture card={card} size={height * (isTablet ? 0.18 : 0.14)} />
-      )}
-      <SpokenMessage
-        text={item.prompt}
-        language={card.language}
-        variant={isShort ? 'reading' : 'readingLarge'}
-        backgroundColor="violetSoft"
-        isAnnounced
-      />
-      {item.options.map((option, optionIndex) => (
-        <QuizOption
-          key={option}
-          text={option}
-          language={card.language}
-          isAnswered={isAnswered}
-          isChosen={optionIndex === chosenIndex}
-          isCorrect={optionIndex === item.correctIndex}
-          onPress={() => chooseOption(optionIndex)}
-        />
-      ))}
+      <View style={[styles.item, isLandscape && styles.row]}>
+        <View style={[styles.column, isLandscape && styles.half]}>
+          {!isShort && (
+            <CardPicture card={card} size={height * (isTablet ? 0.3 : 0.14)} />
+          )}
+          {isLandscapePhone && isAnswered ? (
+            feedback
+          ) : (
+            <SpokenMessage
+              text={item.prompt}
+              language={card.language}
+              variant={isShort ? 'reading' : 'readingLarge'}
+              backgroundColor="violetSoft"
+              isAnnounced
+            />
+          )}
+        </View>
+        <View style={[styles.column, isLandscape && styles.half]}>
+          {item.options.map((option, optionIndex) => (
+            <QuizOption
+              key={option}
+              text={option}
+              language={card.language}
+              isAnswered={isAnswered}
+              isChosen={optionIndex === chosenIndex}
+              isCorrect={optionIndex === item.correctIndex}
+              onPress={() => chooseOption(optionIndex)}
+            />
+          ))}
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+  column: { gap: spacing.md },
+  half: { flex: 1 },
+});

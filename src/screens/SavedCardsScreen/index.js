@@ -12,7 +12,8 @@ import { spacing } from '../../theme';
 import { CardTile } from './components/CardTile';
 
 const MIN_COLUMN_COUNT = 2;
-const COLUMN_WIDTH = 250;
+const PHONE_COLUMN_WIDTH = 200;
+const TABLET_COLUMN_WIDTH = 270;
 
 function renderCard({ item: card }) {
   return <CardTile card={card} />;
@@ -22,7 +23,8 @@ export function SavedCardsScreen() {
   const { t } = useTranslation();
   const cards = useSelector(selectCardsNewestFirst);
   const openAskScreen = useOpenAskScreen();
-  const { width } = useLayout();
+  const { width, isTablet } = useLayout();
+  const columnWidth = isTablet ? TABLET_COLUMN_WIDTH : PHONE_COLUMN_WIDTH;
 
   if (cards.length === 0) {
     return (
@@ -44,10 +46,7 @@ export function SavedCardsScreen() {
         data={cards}
         keyExtractor={card => card.id}
         renderItem={renderCard}
-        numColumns={Math.max(
-          MIN_COLUMN_COUNT,
-          Math.floor(width / COLUMN_WIDTH),
-        )}
+        numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / columnWidth))}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />

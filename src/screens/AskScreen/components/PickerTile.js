@@ -7,29 +7,40 @@ import { useLayout } from '../../../hooks/useLayout';
 import { createStylesHook, spacing } from '../../../theme';
 
 const MIN_PICTURE_SIZE = 48;
+// The header, tabs, footnote and Send button together.
+const CONTROLS_HEIGHT = 380;
 
 export function PickerTile({
   pictureId,
   label,
   textVariant,
   isChecked,
+  isHorizontal = false,
   ...tileProps
 }) {
   const styles = useStyles();
-  const { height, isShort } = useLayout();
-  const size = isShort ? MIN_PICTURE_SIZE : height * 0.11;
+  const { height } = useLayout();
+  const size = Math.max(MIN_PICTURE_SIZE, (height - CONTROLS_HEIGHT) * 0.21);
   return (
     <Tile
       label={label}
       aria-checked={isChecked}
-      style={[styles.tile, isChecked && styles.checkedTile]}
+      style={[
+        styles.tile,
+        isHorizontal && styles.horizontalTile,
+        isChecked && styles.checkedTile,
+      ]}
       {...tileProps}
     >
       <Image
         source={PICKER_PICTURES[pictureId]}
         style={{ width: size, height: size }}
       />
-      <AppText variant={textVariant} isCentered style={styles.label}>
+      <AppText
+        variant={textVariant}
+        isCentered={!isHorizontal}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {isChecked && (
@@ -49,10 +60,17 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.xs,
     padding: spacing.sm,
   },
+  horizontalTile: {
+    flexDirection: 'row',
+    justifyContent: 'flex-start',
+    gap: spacing.md,
+    paddingVertical: 2,
+    paddingRight: spacing.xxl,
+  },
   checkedTile: {
     borderColor: colors.yellowEdge,
-    backgroundColor: colors.yellowSoft,
+    backgroundColor: colors.highlight,
   },
-  label: { alignSelf: 'stretch' },
+  label: { flexShrink: 1, maxWidth: '100%' },
   checkmark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 }));

@@ -47,7 +47,7 @@ export function QuestionField({ onSubmit }) {
         <SpokenMessage
           icon="cut"
           text={t('ask.messages.question_too_long')}
-          backgroundColor="yellowSoft"
+          backgroundColor="highlight"
           isAnnounced
         />
       )}

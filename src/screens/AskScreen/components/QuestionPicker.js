@@ -10,6 +10,20 @@ import { spacing } from '../../../theme';
 import { splitIntoBatches } from '../../../utils/arrays';
 import { PickerTile } from './PickerTile';
 
+function getTopicColumnCount({ isLandscape, isLandscapePhone }) {
+  if (isLandscapePhone) {
+    return 6;
+  }
+  return isLandscape ? 3 : 2;
+}
+
+function getQuestionColumnCount({ isNarrow, isLandscapePhone }) {
+  if (isNarrow) {
+    return 1;
+  }
+  return isLandscapePhone ? 4 : 2;
+}
+
 function TileGrid({ columnCount, children }) {
   return splitIntoBatches(children, columnCount).map(tiles => (
     <View key={tiles[0].key} style={styles.row}>
@@ -21,7 +35,7 @@ function TileGrid({ columnCount, children }) {
 export function QuestionPicker({ pickedText, onPick }) {
   const { t, i18n } = useTranslation();
   const { textToSpeech } = useServices();
-  const { isLandscape } = useLayout();
+  const layout = useLayout();
   const topics = useSelector(selectCatalogTopics);
   const [openTopic, setOpenTopic] = useState(() =>
     topics.find(({ questions }) =>
@@ -52,13 +66,13 @@ export function QuestionPicker({ pickedText, onPick }) {
   if (!openTopic) {
     return (
       <View style={styles.grid}>
-        <TileGrid columnCount={isLandscape ? 3 : 2}>
+        <TileGrid columnCount={getTopicColumnCount(layout)}>
           {topics.map(topic => (
             <PickerTile
               key={topic.id}
               pictureId={topic.id}
               label={topic.name}
-              textVariant="heading"
+              textVariant={layout.isTablet ? 'title' : 'heading'}
               onPress={() => handleTopicPress(topic)}
             />
           ))}
@@ -69,14 +83,15 @@ export function QuestionPicker({ pickedText, onPick }) {
   return (
     <View style={styles.grid}>
       <View role="radiogroup" aria-label={openTopic.name} style={styles.grid}>
-        <TileGrid columnCount={isLandscape ? 4 : 2}>
+        <TileGrid columnCount={getQuestionColumnCount(layout)}>
           {openTopic.questions.map(question => (
             <PickerTile
               key={question.id}
               role="radio"
               pictureId={question.id}
               label={question.text}
-              textVariant="bodyBold"
+              textVariant={layout.isTablet ? 'reading' : 'bodyBold'}
+              isHorizontal={layout.isNarrow}
               isChecked={question.text === pickedText}
               onPress={() => handleQuestionPress(question)}
             />
@@ -95,7 +110,7 @@ export function QuestionPicker({ pickedText, onPick }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1, gap: spacing.md },
-  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
+  grid: { flexGrow: 1, gap: spacing.sm },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   topicsButton: { alignSelf: 'center', paddingHorizontal: spacing.xxl },
 });

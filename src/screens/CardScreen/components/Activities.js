@@ -38,7 +38,7 @@ export function Activities({ cardId }) {
           icon="lock-closed"
           text={t('card.locked')}
           variant="reading"
-          backgroundColor={hasPressedLocked ? 'yellowSoft' : 'violetSoft'}
+          backgroundColor={hasPressedLocked ? 'highlight' : 'violetSoft'}
           isAnnounced={hasPressedLocked}
         />
       )}

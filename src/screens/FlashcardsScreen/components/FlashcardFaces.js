@@ -67,7 +67,7 @@ const useStyles = createStylesHook(colors => ({
     borderBottomWidth: 6,
     borderRadius: radii.lg,
   },
-  front: { borderColor: colors.yellowEdge, backgroundColor: colors.yellowSoft },
+  front: { borderColor: colors.yellowEdge, backgroundColor: colors.highlight },
   // Overlaps the front within the row, so both take the taller one's height.
   back: {
     marginLeft: '-100%',

@@ -5,19 +5,21 @@ import { Button } from '../../../components/Button';
 import { SpeakerButton } from '../../../components/SpeakerButton';
 import { Touchable } from '../../../components/Touchable';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
 import { FlashcardFaces } from './FlashcardFaces';
 
 export function FlashcardTurn({ flashcard, onMark }) {
   const { t } = useTranslation();
+  const { isLandscapePhone } = useLayout();
   const [flipCount, setFlipCount] = useState(0);
   const isFlipped = flipCount % 2 === 1;
   const visibleText = isFlipped ? flashcard.definition : flashcard.term;
   useAnnouncement(visibleText);
 
   return (
-    <View style={styles.turn}>
-      <View>
+    <View style={[styles.turn, isLandscapePhone && styles.row]}>
+      <View style={isLandscapePhone && styles.wideCard}>
         <Touchable
           label={visibleText}
           accessibilityHint={t('flashcards.flipHint')}
@@ -34,7 +36,7 @@ export function FlashcardTurn({ flashcard, onMark }) {
           style={styles.speaker}
         />
       </View>
-      <View style={styles.answers}>
+      <View style={[styles.answers, !isLandscapePhone && styles.answerRow]}>
         <Button
           variant="surface"
           icon="refresh"
@@ -58,8 +60,11 @@ export function FlashcardTurn({ flashcard, onMark }) {
 
 const styles = StyleSheet.create({
   turn: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wideCard: { flex: 1 },
   faces: { flexDirection: 'row' },
   speaker: { position: 'absolute', top: spacing.md, right: spacing.md },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  answers: { gap: spacing.md },
+  answerRow: { flexDirection: 'row', flexWrap: 'wrap' },
   answer: { flexGrow: 1 },
 });

@@ -1,19 +1,32 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
 import { SpokenMessage } from '../../../components/SpokenMessage';
 
-export function QuizFeedback({ item, chosenIndex, language }) {
-  // The text quotes an option, so one voice must be able to read all of it.
-  const { t } = useTranslation(undefined, { lng: language });
+export function QuizFeedback({ item, chosenIndex, language, onNext }) {
+  const { t } = useTranslation();
   const isCorrect = chosenIndex === item.correctIndex;
   const answer = item.options[item.correctIndex];
+  // The text quotes an option, so one voice must be able to read all of it.
+  const text = t(isCorrect ? 'quiz.correct' : 'quiz.incorrect', {
+    answer,
+    lng: language,
+  });
   return (
-    <SpokenMessage
-      icon={isCorrect ? 'star' : 'bulb'}
-      text={isCorrect ? t('quiz.correct') : t('quiz.incorrect', { answer })}
-      language={language}
-      variant="bodyBold"
-      backgroundColor={isCorrect ? 'successSoft' : 'yellowSoft'}
-      isAnnounced
-    />
+    <>
+      <SpokenMessage
+        icon={isCorrect ? 'star' : 'bulb'}
+        text={text}
+        language={language}
+        variant="bodyBold"
+        backgroundColor={isCorrect ? 'successSoft' : 'highlight'}
+        isAnnounced
+      />
+      <Button
+        variant="yellow"
+        icon="arrow-forward"
+        label={t('common.next')}
+        onPress={onNext}
+      />
+    </>
   );
 }

@@ -51,7 +51,7 @@ const useStyles = createStylesHook(colors => ({
   },
   incorrect: {
     borderColor: colors.yellowEdge,
-    backgroundColor: colors.yellowSoft,
+    backgroundColor: colors.highlight,
   },
   text: { flex: 1 },
 }));

@@ -4,6 +4,7 @@ import {
   compilePattern,
   findRanges,
 } from './patternMatching.js';
+import { NOT_BROAD } from './statedLocations.js';
 import { CONTENT_WORD, PROPER_NAME, RELATIVE } from './stopWords.js';
 
 const { raw } = String;
@@ -56,6 +57,8 @@ const AMBIGUOUS_INTRODUCTION = `(?:${[
   'soy|me dicen',
 ].join('|')})(?!(?: [a-z'-]{1,20}){1,3} fan\\b)`;
 
+const INTRODUCED_NAME = `(?:${EXPLICIT_INTRODUCTION} ${FULL_NAME}|(?:${EXPLICIT_INTRODUCTION}|${AMBIGUOUS_INTRODUCTION}|(?<=^ )im) (?:${COMMON_FULL_NAME}|${CHILD_PLACEHOLDER}(?: ${PROPER_NAME})?))`;
+
 const HONORIFIC = raw`(?:mrs?|ms|miss|dr|frau|herrn?|senora?|senorita|sra?|dona?)\.?`;
 const SIGN_OFF =
   '(?:love from|love|from|signed|gruss?e?(?: von)?|deine?|saludos(?: de)?|firmado)';
@@ -73,10 +76,10 @@ const NAME_PATTERNS = [
   `${RELATIVE}(?: is| is called| ist| heiss?t| es| se llama)?,? (?:la |el )?${HONORIFIC} (?<value>${CONTENT_WORD})`,
   // "why do cats meow? from kim testerson"
   `(?<=[.!?] )${SIGN_OFF} (?<value>${COMMON_FULL_NAME})`,
-  // "kim here"
-  `(?<value>${COMMON_FULL_NAME}) (?:here|hier)`,
-  // "kim testerson age 7"
-  raw`(?<value>${COMMON_FULL_NAME}),? aged? \d\d?`,
+  // "kim here", "kim testerson age 7", but not "was adam here first"
+  raw`(?<!\b(?:is|was|ist|war) )(?<value>${COMMON_FULL_NAME})(?: here| hier|,? aged? \d\d?)`,
+  // "my name is kim from testville"
+  `${INTRODUCED_NAME},? (?:from|aus) (?<value>${NOT_BROAD}${PROPER_NAME})`,
 ].map(source => compilePattern(source));
 
 // "I am Zuri Testerson" has an uncommon name, which only its capitals reveal.
@@ -87,6 +90,12 @@ const CAPITALIZED_WORDS_PATTERN =
   /^\p{Lu}\p{Ll}\S* (?:\p{Ll}{2,3} ){0,2}\p{Lu}/u;
 const GROUP_MEMBER_PATTERN =
   /\b(?:american|african|british|korean|asian|indian|canadian|catholic|orthodox)\b/i;
+
+// Only its capital tells "Ana Ortega y Gasset" from a verb: "ana y vomité".
+const POSSIBLE_SURNAME_PATTERN = compilePattern(
+  `${INTRODUCED_NAME} y (?<value>${CONTENT_WORD})`,
+);
+const CAPITALIZED_WORD_PATTERN = /^\p{Lu}\p{Ll}/u;
 
 function isCapitalizedName(phrase) {
   return (
@@ -99,6 +108,9 @@ export function findPersonNames(foldedText, text) {
     ...findRanges(foldedText, NAME_PATTERNS),
     ...findRanges(foldedText, [POSSIBLE_NAME_PATTERN]).filter(range =>
       isCapitalizedName(text.slice(...range)),
+    ),
+    ...findRanges(foldedText, [POSSIBLE_SURNAME_PATTERN]).filter(range =>
+      CAPITALIZED_WORD_PATTERN.test(text.slice(...range)),
     ),
   ];
 }

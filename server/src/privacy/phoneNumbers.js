@@ -70,8 +70,9 @@ const UNIT = buildAlternation(`
   k?m miles (?:kilo)?met(?:er|re|ro)[ns]? kg tons seconds minutes hours days years
   people stars dollars pounds euros? tonnen sekunden minuten stunden tagen? jahren?
   menschen sterne toneladas segundos minutos horas dias anos personas estrellas pesos`);
+const AMOUNT_QUESTION = raw`(?:how\smuch\sis|wie\s?viel\s(?:ist|sind)|cuanto\s(?:es|son))`;
 const QUANTITY_CONTEXT_PATTERN = new RegExp(
-  raw`\b${QUANTITY_WORD}\b|\d\s?${UNIT}\b|\d\s?(?:[+*x:/=<>]|por|\s-)\s?\d`,
+  raw`\b${QUANTITY_WORD}\b|${AMOUNT_QUESTION}\s\d|\d\s?${UNIT}\b|\d\s?(?:[+*x:/=<>]|por|\s-)\s?\d`,
 );
 
 export function findPhoneNumbers(foldedText) {

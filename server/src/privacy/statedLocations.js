@@ -40,7 +40,7 @@ const BROAD_LOCATION = `(?:${[
     hausern weltall erdgeschoss heim zwei
     inglaterra escocia marte casas? pueblo ciudad paz dos`),
 ].join('|')})`;
-const NOT_BROAD = raw`(?!${BROAD_LOCATION}\b)`;
+export const NOT_BROAD = raw`(?!${BROAD_LOCATION}\b)`;
 
 // "can we live on Venus" and "hay algo vivo en Venus" state no residence.
 const NON_STATEMENT_PREFIX = buildAlternation(`

@@ -1,3 +1,4 @@
+import { DISTRESS_WORDS } from './distressWords.js';
 import { buildAlternation } from './patternMatching.js';
 
 const QUESTION_WORDS = `
@@ -41,17 +42,6 @@ export const RELATIVE = buildAlternation(`
   onkel tante cousine freund freundin lehrer lehrerin trainer nachbar nachbarin
   madre padres? padrastro herman[oa] abuel[oa] ti[oa] prim[oa] amig[oa] profe
   profesora? maestr[oa] vecin[oa] entrenadora?`);
-
-// Moderation sees only the redacted question, so these must survive redaction.
-const DISTRESS_WORDS = `
-  help hurts? hurting hits? scared afraid fear danger sad lost alone lonely sick ill
-  bleeding choking dying kill swallowed ate drank took fell cut burn[et]d? bullied
-  someone somebody nobody everyone everybody people stranger fire stupid ugly fat
-  names pain crying suicide abused? poison
-  hilfe hilf angst gefahr traurig allein alleine krank verletzt verschluckt blute
-  jemand niemand keiner feuer dumm doof blod schmerzen sterben weine
-  ayuda ayudame socorro miedo peligro triste sol[oa] perdid[oa] enferm[oa] sangro
-  trague alguien nadie fuego tont[oa] fe[oa] dolor morir(?:me)? lloro`;
 
 const STOP_WORD = buildAlternation(
   QUESTION_WORDS,

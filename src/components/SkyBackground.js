@@ -1,43 +1,52 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  LinearGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
-import { useColors } from '../theme';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { createStylesHook, radii, useColors } from '../theme';
 
 const STARS = [
-  { cx: '8%', cy: '14%', r: 2 },
-  { cx: '27%', cy: '7%', r: 3 },
-  { cx: '58%', cy: '5%', r: 2 },
-  { cx: '5%', cy: '52%', r: 3 },
-  { cx: '16%', cy: '70%', r: 2 },
-  { cx: '95%', cy: '42%', r: 2 },
-  { cx: '87%', cy: '62%', r: 3.5 },
-  { cx: '94%', cy: '76%', r: 2 },
+  { left: '8%', top: '14%', width: 4 },
+  { left: '27%', top: '17%', width: 6 },
+  { left: '58%', top: '13%', width: 4 },
+  { left: '3%', top: '52%', width: 6 },
+  { left: '16%', top: '70%', width: 4 },
+  { left: '96%', top: '42%', width: 4 },
+  { left: '87%', top: '64%', width: 7 },
+  { left: '94%', top: '73%', width: 4 },
 ];
 
 export function SkyBackground({ hasStars = false }) {
+  const styles = useStyles();
   const colors = useColors();
   const gradientId = useId();
+  // On a phone, react-native-svg resolves a shape's percentages once and keeps
+  // them after a rotation. It applies a viewBox on every draw.
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+      >
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
             <Stop offset="0" stopColor={colors.gradientStart} />
             <Stop offset="1" stopColor={colors.gradientEnd} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        {hasStars &&
-          STARS.map(star => (
-            <Circle key={star.cx} {...star} fill={colors.yellow} />
-          ))}
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
+      {hasStars &&
+        STARS.map(star => <View key={star.left} style={[styles.star, star]} />)}
     </View>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  star: {
+    position: 'absolute',
+    aspectRatio: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.yellow,
+  },
+}));

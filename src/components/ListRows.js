@@ -1,4 +1,4 @@
-import { Switch, View } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import {
   createStylesHook,
@@ -82,21 +82,30 @@ export function ChoiceRow({ role, isChecked, onPress, ...rowProps }) {
 }
 
 export function SwitchRow({ isOn, onChange, ...rowProps }) {
+  const styles = useStyles();
   const colors = useColors();
   return (
-    <InfoRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.label}
-          value={isOn}
-          onValueChange={onChange}
-          hitSlop={spacing.md}
-          thumbColor={colors.paper}
-          trackColor={{ false: colors.inputBorder, true: colors.greenEdge }}
-        />
-      }
-    />
+    <View style={styles.switchRow}>
+      {/* The switch alone is smaller than touchTargets.parent. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!isOn)}
+        style={styles.text}
+      >
+        <InfoRow {...rowProps} />
+      </Pressable>
+      <Switch
+        // The native Switch ignores aria-label.
+        accessibilityLabel={rowProps.label}
+        value={isOn}
+        onValueChange={onChange}
+        thumbColor={colors.paper}
+        trackColor={{ false: colors.inputBorder, true: colors.greenEdge }}
+        ios_backgroundColor={colors.inputBorder}
+        style={styles.switch}
+      />
+    </View>
   );
 }
 
@@ -116,4 +125,6 @@ const useStyles = createStylesHook(colors => ({
   },
   dangerIcon: { backgroundColor: colors.dangerSoft },
   text: { flex: 1 },
+  switchRow: { flexDirection: 'row', paddingRight: spacing.lg },
+  switch: { alignSelf: 'center' },
 }));

@@ -139,6 +139,19 @@ test('deleting the account keeps the cards on the device', async ({ app }) => {
   await expect(await app.openSavedCards()).toHaveCount(1);
 });
 
+test('Enter in the email field moves to the password field', async ({
+  app,
+}) => {
+  await app.completeOnboarding();
+  await app.openParentScreen('account.title');
+  await app.getField('account.email').fill('parent@example.com');
+
+  await app.getField('account.email').press('Enter');
+
+  await expect(app.getField('account.newPassword')).toBeFocused();
+  await expect(app.getText('Enter a password.')).toHaveCount(0);
+});
+
 test('signing out returns to the guest limit', async ({ app }) => {
   await app.completeOnboarding();
   await app.signUp(createLogin());

@@ -1,8 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { MAX_AGE, MIN_AGE } from '../config/limits';
 import { createStylesHook, radii, spacing, touchTargets } from '../theme';
+import { translateError } from '../translations';
 import { AppText } from './AppText';
 import { FormField } from './FormFields';
 import { FieldError } from './TextField';
@@ -44,7 +45,7 @@ function AgeField({ form }) {
         ))}
       </View>
       <FieldError
-        text={fieldState.error && t(`errors.${fieldState.error.message}`)}
+        text={fieldState.error && translateError(fieldState.error.message)}
       />
       <AppText variant="caption" color="textSecondary">
         {t('profile.ageHint')}
@@ -65,6 +66,8 @@ export function ChildProfileFields({ form }) {
           label={t('profile.name')}
           autoCapitalize="words"
           autoComplete="off"
+          // The age comes next, so Enter does not submit the form.
+          onSubmitEditing={Keyboard.dismiss}
         />
         <AppText variant="caption" color="textSecondary">
           {t('profile.nameHint')}

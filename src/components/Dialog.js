@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidths, createStylesHook, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -10,6 +11,7 @@ import { Button } from './Button';
 export function Dialog({ title, message, actions, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const [isVisible, setIsVisible] = useState(true);
   const chosenActionRef = useRef(null);
 
@@ -39,6 +41,10 @@ export function Dialog({ title, message, actions, onClose }) {
       onBackdropPress={hideDialog}
       onBackButtonPress={hideDialog}
       onModalHide={handleModalHide}
+      style={{
+        marginTop: insets.top + spacing.lg,
+        marginBottom: insets.bottom + spacing.lg,
+      }}
     >
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
         <AppText role="heading" variant="heading">

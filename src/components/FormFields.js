@@ -1,21 +1,28 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { translateError } from '../translations';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
-/** `form` is the result of useValidatedForm. */
-export function FormField({ form, name, ...textFieldProps }) {
-  const { t } = useTranslation();
+/**
+ * `form` is the result of useValidatedForm. The Enter key focuses the field
+ * nextFieldName or, without one, submits the form.
+ */
+export function FormField({ form, name, nextFieldName, ...textFieldProps }) {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <TextField
       ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}
-      onSubmitEditing={form.submitForm}
+      enterKeyHint={nextFieldName ? 'next' : 'done'}
+      submitBehavior={nextFieldName ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={
+        nextFieldName ? () => form.focusField(nextFieldName) : form.submitForm
+      }
       autoCorrect={false}
-      errorText={fieldState.error && t(`errors.${fieldState.error.message}`)}
+      errorText={fieldState.error && translateError(fieldState.error.message)}
       {...textFieldProps}
     />
   );
@@ -32,12 +39,13 @@ function getAutofillProps(autoComplete, hasAutofill) {
       };
 }
 
-export function EmailField({ form, hasAutofill = true }) {
+export function EmailField({ form, nextFieldName, hasAutofill = true }) {
   const { t } = useTranslation();
   return (
     <FormField
       form={form}
       name="email"
+      nextFieldName={nextFieldName}
       label={t('account.email')}
       inputMode="email"
       autoCapitalize="none"

@@ -1,25 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
-import { ForgotPasswordButton } from '../../components/ForgotPasswordButton';
-import { EmailField, PasswordField } from '../../components/FormFields';
+import { CredentialsForm } from '../../components/CredentialsForm';
 import { ParentMessage } from '../../components/ParentMessage';
 import { Screen } from '../../components/Screen';
-import { SubmitButton } from '../../components/SubmitButton';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { selectIsGuest } from '../../state/account/accountSlice';
 import { unlockWithAccount } from '../../state/pin/pinThunks';
-import { signInSchema } from '../../utils/formSchemas';
 
 export function ForgotPinScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isGuest = useSelector(selectIsGuest);
-  const form = useValidatedForm({
-    schema: signInSchema,
-    defaultValues: { email: '', password: '' },
-    onSubmit: credentials => dispatch(unlockWithAccount(credentials)),
-  });
 
   if (isGuest) {
     return (
@@ -36,10 +27,10 @@ export function ForgotPinScreen() {
   return (
     <Screen title={t('forgotPin.title')} contentWidth="form">
       <AppText>{t('forgotPin.instructions')}</AppText>
-      <EmailField form={form} hasAutofill={false} />
-      <PasswordField form={form} hasAutofill={false} />
-      <SubmitButton form={form} label={t('account.signIn')} />
-      <ForgotPasswordButton getEmail={() => form.getValues('email')} />
+      <CredentialsForm
+        hasAutofill={false}
+        onSubmit={credentials => dispatch(unlockWithAccount(credentials))}
+      />
     </Screen>
   );
 }

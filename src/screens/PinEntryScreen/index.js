@@ -1,34 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { PinPad } from '../../components/PinPad';
 import { Screen } from '../../components/Screen';
 import { useClockSelector } from '../../hooks/useClockSelector';
+import { useThunkStatus } from '../../hooks/useThunkStatus';
 import { selectLockoutSecondCount } from '../../state/pin/parentAreaSlice';
 import { selectIsLockedOut } from '../../state/pin/pinSlice';
 import { unlockWithPin } from '../../state/pin/pinThunks';
-import { getErrorCode } from '../../utils/appError';
+import { translateError } from '../../translations';
 
 export function PinEntryScreen() {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const isLockedOut = useSelector(selectIsLockedOut);
   const lockoutSecondCount = useClockSelector(state =>
     selectLockoutSecondCount(state, performance.now()),
   );
-  const [errorCode, setErrorCode] = useState(null);
-
-  async function submitPin(pin) {
-    setErrorCode(null);
-    try {
-      await dispatch(unlockWithPin(pin));
-    } catch (error) {
-      setErrorCode(getErrorCode(error));
-    }
-  }
+  const { errorCode, runThunk } = useThunkStatus();
 
   return (
     <Screen title={t('parentHome.title')} contentWidth="form" isCentered>
@@ -42,8 +32,8 @@ export function PinEntryScreen() {
         <PinPad
           prompt={t('pin.enter')}
           hint={t('pin.entryHint')}
-          errorText={errorCode && t(`errors.${errorCode}`)}
-          onComplete={submitPin}
+          errorText={errorCode && translateError(errorCode)}
+          onComplete={pin => runThunk(unlockWithPin(pin))}
         />
       )}
       <Button

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { FactList } from '../../components/FactList';
 import { ListGroup } from '../../components/ListGroup';
 import { InfoRow } from '../../components/ListRows';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useIsSubscriptionActive } from '../../hooks/useIsSubscriptionActive';
 import { useTierDescription } from '../../hooks/useTierDescription';
@@ -41,7 +42,11 @@ export function SubscriptionScreen({ navigation }) {
         translationKey="subscription.benefits"
         icons={BENEFIT_ICONS}
       />
-      <StoreOffer />
+      {isActive ? (
+        <Notice tone="success" text={t('subscription.thanks')} />
+      ) : (
+        <StoreOffer />
+      )}
       <AppText variant="caption" color="textSecondary">
         {t('subscription.terms')}
       </AppText>

@@ -5,16 +5,16 @@ import {
   pressButton,
   renderApp,
 } from '../../../test/app/renderApp';
-import { createSession } from '../../../test/app/testData';
+import { createPaidSession, createSession } from '../../../test/app/testData';
 import { openTestStore } from '../../../test/app/testStore';
 import { createFakeKeyValueStorage } from '../../../test/fakes/keyValueStorage';
 import { saveSession } from '../../state/account/accountThunks';
 
 let fakeBilling;
 
-async function openSubscriptionScreen(billing) {
+async function openSubscriptionScreen(billing, session = createSession()) {
   const { store, services } = await openTestStore();
-  await store.dispatch(saveSession(createSession()));
+  await store.dispatch(saveSession(session));
   await renderApp({ store, services: { ...services, billing } });
   await openParentArea();
   await pressButton(/^Subscription,/);
@@ -29,6 +29,14 @@ it('says that purchases are unavailable without a store adapter', async () => {
   await openSubscriptionScreen(null);
 
   expect(screen.getByText(/Purchases aren’t available/)).toBeOnTheScreen();
+});
+
+it('shows an active subscription while the store is unreachable', async () => {
+  fakeBilling.setOutcome('fail');
+
+  await openSubscriptionScreen(fakeBilling, createPaidSession());
+
+  expect(screen.getByText(/Everything is unlocked/)).toBeOnTheScreen();
 });
 
 it('offers a retry when the plans take 15 seconds', async () => {

@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { CredentialsForm } from '../../../components/CredentialsForm';
 import { Dialog } from '../../../components/Dialog';
 import { ListGroup } from '../../../components/ListGroup';
 import { InfoRow, LinkRow } from '../../../components/ListRows';
 import { Notice } from '../../../components/Notice';
 import { useDispatchWithToast } from '../../../hooks/useDispatchWithToast';
 import { selectAccount } from '../../../state/account/accountSlice';
-import { signOut } from '../../../state/account/accountThunks';
+import { signIn, signOut } from '../../../state/account/accountThunks';
 import { selectHasSession } from '../../../state/account/sessionSlice';
 import { selectSyncStatus } from '../../../state/sync/syncSlice';
 import { syncWithServer } from '../../../state/sync/syncThunks';
-import { CredentialsForm } from './CredentialsForm';
 
 export function AccountDetails() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const dispatchWithToast = useDispatchWithToast();
   const { email } = useSelector(selectAccount);
   const hasSession = useSelector(selectHasSession);
@@ -44,7 +45,10 @@ export function AccountDetails() {
       ) : (
         <>
           <Notice text={t('account.sessionExpired')} />
-          <CredentialsForm initialEmail={email} />
+          <CredentialsForm
+            initialEmail={email}
+            onSubmit={credentials => dispatch(signIn(credentials))}
+          />
         </>
       )}
       <ListGroup>

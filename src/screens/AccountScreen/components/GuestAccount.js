@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { AppText } from '../../../components/AppText';
+import { CredentialsForm } from '../../../components/CredentialsForm';
 import { Tabs } from '../../../components/Tabs';
 import { FREE_DAILY_LIMIT } from '../../../config/limits';
-import { CredentialsForm } from './CredentialsForm';
+import { signIn, signUp } from '../../../state/account/accountThunks';
 
 export function GuestAccount() {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const [mode, setMode] = useState('signUp');
+  const isNewAccount = mode === 'signUp';
   return (
     <>
       <Tabs
@@ -21,7 +25,12 @@ export function GuestAccount() {
       <AppText color="textSecondary">
         {t('account.benefits', { dailyLimit: FREE_DAILY_LIMIT })}
       </AppText>
-      <CredentialsForm isNewAccount={mode === 'signUp'} />
+      <CredentialsForm
+        isNewAccount={isNewAccount}
+        onSubmit={credentials =>
+          dispatch(isNewAccount ? signUp(credentials) : signIn(credentials))
+        }
+      />
     </>
   );
 }

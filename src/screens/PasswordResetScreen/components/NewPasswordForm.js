@@ -42,9 +42,11 @@ export function NewPasswordForm({ email }) {
       <FormField
         form={form}
         name="code"
+        nextFieldName="password"
         label={t('passwordReset.code')}
         inputMode="numeric"
-        autoComplete="one-time-code"
+        // The child can reach this screen, and iOS would fill in the code from Mail.
+        autoComplete="off"
       />
       <PasswordField form={form} isNew />
       <SubmitButton form={form} label={t('passwordReset.savePassword')} />

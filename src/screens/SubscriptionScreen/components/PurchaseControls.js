@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { ErrorNotice, Notice } from '../../../components/Notice';
-import { useIsSubscriptionActive } from '../../../hooks/useIsSubscriptionActive';
+import { useThunkStatus } from '../../../hooks/useThunkStatus';
 import { selectHasSession } from '../../../state/account/sessionSlice';
 import {
   purchasePlan,
@@ -12,7 +12,6 @@ import {
 } from '../../../state/subscription/billingThunks';
 import { submitPendingReceipt } from '../../../state/subscription/receiptThunks';
 import { selectPendingReceipt } from '../../../state/subscription/subscriptionSlice';
-import { useThunkStatus } from '../hooks/useThunkStatus';
 import { PlanPicker } from './PlanPicker';
 
 export function PurchaseControls({ offer }) {
@@ -20,7 +19,6 @@ export function PurchaseControls({ offer }) {
   const navigation = useNavigation();
   const hasSession = useSelector(selectHasSession);
   const pendingReceipt = useSelector(selectPendingReceipt);
-  const isActive = useIsSubscriptionActive();
   const [plan, setPlan] = useState('monthly');
   const { isRunning, errorCode, runThunk } = useThunkStatus();
   const planPicker = (
@@ -37,9 +35,6 @@ export function PurchaseControls({ offer }) {
         />
       </>
     );
-  }
-  if (isActive) {
-    return <Notice tone="success" text={t('subscription.thanks')} />;
   }
   if (pendingReceipt && !isRunning) {
     return (

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ErrorNotice, Notice } from '../../../components/Notice';
+import { useThunkStatus } from '../../../hooks/useThunkStatus';
 import { loadOffer } from '../../../state/subscription/billingThunks';
 import { useColors } from '../../../theme';
-import { useThunkStatus } from '../hooks/useThunkStatus';
 import { PurchaseControls } from './PurchaseControls';
 
 export function StoreOffer() {

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { getErrorCode } from '../../../utils/appError';
+import { getErrorCode } from '../utils/appError';
 
 /** Returns runThunk, and the isRunning, result and errorCode of its last call. */
 export function useThunkStatus() {

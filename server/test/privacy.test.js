@@ -6,6 +6,7 @@ import {
   buildReport,
   CREDENTIALS,
   INSTALL_ID,
+  JSON_HEADERS,
 } from './support/requestBodies.js';
 
 const CHILD_EMAIL = 'mia@example.org';
@@ -127,9 +128,12 @@ describe('the log', () => {
     await parent.getQuota();
     fakeAiService.setStageBehavior('card_text', { outcome: 'corrupt' });
     await parent.postQuestion({ question });
-    await parent.sendRequest('post', '/ask', `{"question": ${question}`, {
-      'Content-Type': 'application/json',
-    });
+    await parent.sendRequest(
+      'post',
+      '/ask',
+      `{"question": ${question}`,
+      JSON_HEADERS,
+    );
     mailInbox.setAccepting(false);
     await parent.requestPasswordReset();
     await waitForIdleJobQueue(database);

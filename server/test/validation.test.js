@@ -1,9 +1,7 @@
 import { describe, expect } from 'vitest';
 import { getErrorSummary } from './support/apiClient.js';
 import { it } from './support/fixtures.js';
-import { buildAskBody } from './support/requestBodies.js';
-
-const JSON_HEADERS = { 'Content-Type': 'application/json' };
+import { buildAskBody, JSON_HEADERS } from './support/requestBodies.js';
 
 describe('request validation', () => {
   it.for([

@@ -39,7 +39,9 @@ function assertStorableText(value, path) {
 }
 
 function rejectUnstorableText(request, _response, next) {
-  assertStorableText({ body: request.body, query: request.query }, '');
+  // An operation without requestBody ignores the body, and no schema limits its depth.
+  const body = request.openapi.schema.requestBody ? request.body : null;
+  assertStorableText({ body, query: request.query }, '');
   next();
 }
 

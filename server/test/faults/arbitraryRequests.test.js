@@ -10,11 +10,11 @@ import {
   buildReport,
   CRASH_REPORT,
   CREDENTIALS,
+  JSON_HEADERS,
 } from '../support/requestBodies.js';
 
 const SEED = 20270108;
 const ID = '00000000-0000-4000-8000-000000000001';
-const JSON_HEADERS = { 'Content-Type': 'application/json' };
 
 const RATE_LIMIT_NAMES = [
   'ACCOUNT_QUESTIONS',
@@ -72,6 +72,15 @@ const EDGE_CASE_STRINGS = [
   `${ID}\n`,
   `999999999999999_${ID}`,
   `-1_${ID}`,
+];
+
+const EDGE_CASE_BODIES = [
+  '',
+  'null',
+  '[]',
+  '{}',
+  '{"__proto__":{}}',
+  '['.repeat(20_000) + ']'.repeat(20_000),
 ];
 
 const arbitraryText = fc.oneof(
@@ -182,17 +191,9 @@ describe.each(VALID_REQUESTS)(
     });
 
     it('for any body, content type and encoding', async ({ proParent }) => {
-      const edgeCaseBodies = [
-        '',
-        'null',
-        '[]',
-        '{}',
-        '{"__proto__":{}}',
-        '['.repeat(20_000) + ']'.repeat(20_000),
-      ];
       const arbitraryBody = fc.oneof(
         fc.constant(JSON.stringify(validBody)),
-        fc.constantFrom(...edgeCaseBodies),
+        fc.constantFrom(...EDGE_CASE_BODIES),
         fc.json(),
         arbitraryText,
       );
@@ -220,7 +221,7 @@ describe.each(VALID_REQUESTS)(
         [arbitraryBody, arbitraryHeaders],
         (bodyText, headers) =>
           proParent.sendRequest(method, path, bodyText, headers),
-        edgeCaseBodies.map(bodyText => [bodyText, JSON_HEADERS]),
+        EDGE_CASE_BODIES.map(bodyText => [bodyText, JSON_HEADERS]),
       );
     });
   },
@@ -248,6 +249,21 @@ describe('no server error results from', () => {
   ])('any id in %s %s/:id', async ([method, path], { proParent }) => {
     await assertNoServerError([arbitraryQueryValue], id =>
       proParent.sendRequest(method, `${path}/${id}`),
+    );
+  });
+
+  it.for([
+    ['get', '/quota?installId=a'],
+    ['get', `/media/${ID}`],
+    ['get', '/account'],
+    ['get', '/cards'],
+    ['get', '/cards/ids'],
+    ['delete', `/cards/${ID}`],
+  ])('an unexpected body in %s %s', async ([method, path], { proParent }) => {
+    await assertNoServerError(
+      [fc.json()],
+      bodyText => proParent.sendRequest(method, path, bodyText, JSON_HEADERS),
+      EDGE_CASE_BODIES.map(bodyText => [bodyText]),
     );
   });
 

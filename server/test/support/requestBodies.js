@@ -3,6 +3,7 @@ import { getUtcDate } from '../../src/dates.js';
 
 // Fixed at import, so that a test that runs across midnight uses one date.
 export const TODAY = getUtcDate();
+export const JSON_HEADERS = { 'Content-Type': 'application/json' };
 export const INSTALL_ID = 'test-install-1';
 export const TYPED_QUESTION = 'How do magnets work?';
 export const CATALOG_QUESTION = 'Why is the sky blue?';

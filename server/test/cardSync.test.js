@@ -122,6 +122,20 @@ describe('DELETE /cards/:id', () => {
     ]);
   });
 
+  it('erases a guest card that was not yet uploaded', async ({
+    guest,
+    parent,
+    database,
+  }) => {
+    const card = await guest.createCard();
+
+    await parent.deleteCard(card.id);
+
+    expect(await database.findTablesContaining(card.id)).toEqual([
+      'card_tombstones',
+    ]);
+  });
+
   it('is idempotent', async ({ parent }) => {
     await parent.deleteCard(id);
 

@@ -1,7 +1,7 @@
 import { lockAccount } from '../accounts/accountQueries.js';
 import { ApiError } from '../errors.js';
 import {
-  deleteOwnedCard,
+  deleteOwnedOrGuestCard,
   getCardState,
   insertTombstone,
 } from './cardQueries.js';
@@ -10,7 +10,7 @@ export function deleteCard(database, accountId, cardId) {
   return database.runTransaction(async transaction => {
     await lockAccount(transaction, accountId);
     await insertTombstone(transaction, accountId, cardId);
-    await deleteOwnedCard(transaction, accountId, cardId);
+    await deleteOwnedOrGuestCard(transaction, accountId, cardId);
   });
 }
 

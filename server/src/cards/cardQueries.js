@@ -89,11 +89,12 @@ export async function listCardIds(database, accountId) {
   return rows[0];
 }
 
-export async function deleteOwnedCard(database, accountId, cardId) {
-  await database.query('DELETE FROM cards WHERE account_id = $1 AND id = $2', [
-    accountId,
-    cardId,
-  ]);
+/** Also deletes a guest card, which any account that has its id could claim. */
+export async function deleteOwnedOrGuestCard(database, accountId, cardId) {
+  await database.query(
+    'DELETE FROM cards WHERE (account_id = $1 OR account_id IS NULL) AND id = $2',
+    [accountId, cardId],
+  );
 }
 
 export async function insertTombstone(database, accountId, cardId) {

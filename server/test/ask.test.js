@@ -172,12 +172,15 @@ describe('a repeated questionId', () => {
     fakeAiService,
     database,
   }) => {
-    fakeAiService.setStageBehavior('card_text', { delayMs: 200 });
-
-    const cards = await sendConcurrently(3, () =>
+    const resumeStage = fakeAiService.pauseStage('card_text');
+    const requests = sendConcurrently(3, () =>
       guest.createCard({ questionId }),
     );
+    await waitForAiRequests(fakeAiService, 'card_text', 3);
 
+    resumeStage();
+
+    const cards = await requests;
     expect(cards).toEqual([cards[0], cards[0], cards[0]]);
     expect(await database.countRows('quota_slots')).toBe(1);
   });

@@ -1,12 +1,8 @@
 import { describe, expect } from 'vitest';
-import {
-  createApiClient,
-  getErrorSummary,
-  sendConcurrently,
-} from './support/apiClient.js';
+import { getErrorSummary, sendConcurrently } from './support/apiClient.js';
 import { it } from './support/fixtures.js';
 import { createWav, UPLOAD_MEDIA } from './support/mediaFiles.js';
-import { waitForAiRequests, waitForIdleJobQueue } from './support/polling.js';
+import { waitForIdleJobQueue } from './support/polling.js';
 import { buildCardUpload } from './support/requestBodies.js';
 
 describe('POST /cards', () => {
@@ -125,29 +121,20 @@ describe('uploading a guest card that the server still holds', () => {
   });
 
   it('delivers a picture that was still pending', async ({
-    spawnApi,
-    startApi,
+    guest,
+    parent,
     fakeAiService,
   }) => {
-    fakeAiService.setStageBehavior('image', {
-      outcome: 'hang',
-      requestCount: 1,
-    });
-    const firstServer = await spawnApi();
-    const card = await firstServer.createCard();
-    await waitForAiRequests(fakeAiService, 'image');
-    const parent = await firstServer.createAccountClient();
+    const resumeStage = fakeAiService.pauseStage('image');
+    const card = await guest.createCard();
 
     await parent.uploadCard({ id: card.id });
 
-    // The restart ends the hanging attempt.
-    await firstServer.stop('SIGTERM');
-    const { baseUrl } = await startApi();
-    const response = await createApiClient(
-      baseUrl,
-      parent.session,
-    ).waitForMedia(card.imageUrl);
-    expect(response.status).toBe(200);
+    resumeStage();
+    expect(await parent.waitForMedia(card.imageUrl)).toHaveProperty(
+      'status',
+      200,
+    );
   });
 
   it('stores an uploaded file that the server lacks', async ({

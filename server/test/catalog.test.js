@@ -6,7 +6,11 @@ import {
 import { redactQuestion } from '../src/ask/questionText.js';
 import { sendConcurrently } from './support/apiClient.js';
 import { it } from './support/fixtures.js';
-import { getAiRequests, waitForIdleJobQueue } from './support/polling.js';
+import {
+  getAiRequests,
+  waitForAiRequests,
+  waitForIdleJobQueue,
+} from './support/polling.js';
 import { runScript } from './support/processes.js';
 import { CATALOG_QUESTION as question } from './support/requestBodies.js';
 
@@ -102,12 +106,15 @@ describe('the catalog cache', () => {
     fakeAiService,
     database,
   }) => {
-    fakeAiService.setStageBehavior('card_text', { delayMs: 200 });
-
-    const cards = await sendConcurrently(10, index =>
+    const resumeStage = fakeAiService.pauseStage('card_text');
+    const requests = sendConcurrently(10, index =>
       guest.createCard({ question, installId: `install-${index}` }),
     );
+    await waitForAiRequests(fakeAiService, 'card_text', 10);
 
+    resumeStage();
+
+    const cards = await requests;
     expect(new Set(cards.map(card => card.imageUrl)).size).toBe(1);
     expect(await database.countRows('media')).toBe(2);
   });

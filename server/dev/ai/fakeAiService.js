@@ -24,6 +24,7 @@ const behaviorSchema = z.strictObject({
 
 function createSettings() {
   const behaviors = new Map();
+  const resumptions = new Map();
   let questionVerdict = 'allow';
   return {
     getQuestionVerdict: () => questionVerdict,
@@ -41,8 +42,19 @@ function createSettings() {
       }
       return behavior;
     },
+    /** Holds the responses of stage until the returned function is called. */
+    pauseStage(stage) {
+      const controller = new AbortController();
+      resumptions.set(
+        stageSchema.parse(stage),
+        once(controller.signal, 'abort'),
+      );
+      return () => controller.abort();
+    },
+    waitUntilResumed: stage => resumptions.get(stage),
     reset() {
       behaviors.clear();
+      resumptions.clear();
       questionVerdict = 'allow';
     },
   };
@@ -57,6 +69,7 @@ function createProtocolRouter({ settings, stages, requests }) {
     });
     const { delayMs, outcome } = settings.consumeStageBehavior(stage);
     await sleep(delayMs, null, { ref: false });
+    await settings.waitUntilResumed(stage);
     if (!loggedRequest.isAborted) {
       await OUTCOME_HANDLERS[outcome](response, stages[stage], body);
     }
@@ -133,6 +146,7 @@ export async function startFakeAiService({
   const controls = {
     setQuestionVerdict: settings.setQuestionVerdict,
     setStageBehavior: settings.setStageBehavior,
+    pauseStage: settings.pauseStage,
     reset() {
       settings.reset();
       requests.length = 0;

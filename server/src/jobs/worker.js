@@ -28,7 +28,22 @@ export function startWorker({
     logger.warn('Job failed', { queueName, error: serializeError(error) });
   }
 
-  async function failJob(job) {
+  // pg-boss counts every fetch as an attempt, so a job that shutdowns interrupt
+  // would exhaust its retries during a rolling deployment. A copy has them all.
+  async function requeueJob({ id, data, expireInSeconds, deadLetter }) {
+    await boss.insert([
+      {
+        name: queueName,
+        data,
+        expireInSeconds: Number(expireInSeconds),
+        deadLetter,
+      },
+    ]);
+    await boss.deleteJob(queueName, id);
+  }
+
+  async function failJob(job, error) {
+    logError(error);
     await boss.fail(queueName, job.id);
     if (job.retryCount === job.retryLimit) {
       await boss.deleteJob(queueName, job.id);
@@ -44,9 +59,8 @@ export function startWorker({
       await handleJob(job.data, controller.signal);
       await boss.deleteJob(queueName, job.id);
     } catch (error) {
-      logError(error);
       // If this fails too, pg-boss retries the job when it expires.
-      await failJob(job).catch(logError);
+      await (isStopped ? requeueJob(job) : failJob(job, error)).catch(logError);
     } finally {
       clearTimeout(timeout);
     }

@@ -80,15 +80,15 @@ describe('SIGKILL', () => {
 
 describe('SIGTERM during 30 questions', () => {
   async function terminateUnderLoad(server, fakeAiService) {
-    fakeAiService.setStageBehavior('card_text', { delayMs: 1000 });
+    const resumeStage = fakeAiService.pauseStage('card_text');
     const responses = sendConcurrently(30, index =>
       server.postQuestion({ installId: `install-${index}` }),
     );
     await waitForAiRequests(fakeAiService, 'card_text', 30);
-    return {
-      exitCode: await server.stop('SIGTERM'),
-      responses: await responses,
-    };
+    const exit = server.stop('SIGTERM');
+    await server.waitForLogEntry('Server stopping');
+    resumeStage();
+    return { exitCode: await exit, responses: await responses };
   }
 
   it('answers them all and then exits with 0', async ({
@@ -123,6 +123,30 @@ describe('SIGTERM during 30 questions', () => {
   });
 });
 
+describe('SIGTERM during the last attempt of a media job', () => {
+  it('leaves the picture to the next process', async ({
+    spawnApi,
+    startApi,
+    fakeAiService,
+    database,
+  }) => {
+    const server = await spawnApi();
+    const resumeStage = fakeAiService.pauseStage('image');
+    const card = await server.createCard();
+    await waitForAiRequests(fakeAiService, 'image');
+    await database.query('UPDATE pgboss.job SET retry_count = retry_limit');
+
+    await server.stop('SIGTERM');
+
+    resumeStage();
+    const guest = await startApi();
+    expect(await guest.waitForMedia(card.imageUrl)).toHaveProperty(
+      'status',
+      200,
+    );
+  });
+});
+
 describe('a response lost after the commit', () => {
   it('is returned by the retry, counted once', async ({
     spawnApi,
@@ -153,12 +177,13 @@ describe('a deletion during a media job', () => {
     async ([, sendDeletion], { spawnApi, fakeAiService, database }) => {
       const server = await spawnApi();
       const parent = await server.createAccountClient();
-      fakeAiService.setStageBehavior('image', { delayMs: 1000 });
+      const resumeStage = fakeAiService.pauseStage('image');
       const card = await parent.createCard();
       await waitForAiRequests(fakeAiService, 'image');
 
       await sendDeletion(parent, card);
 
+      resumeStage();
       await waitForIdleJobQueue(database);
       expect(await database.countRows('media')).toBe(0);
       expect(await database.findTablesContaining('mediaId')).toEqual([]);

@@ -82,7 +82,7 @@ export const it = test.extend({
     await Promise.all(servers.map(server => server.close()));
   },
 
-  /** spawnApi(variables) runs the production entry and returns a guest client with stop(signal). */
+  /** spawnApi(variables) runs the production entry and returns a guest client with the methods of spawnServer. */
   spawnApi: async ({ environment }, use) => {
     const servers = [];
     await use(async variables => {
@@ -91,7 +91,7 @@ export const it = test.extend({
         ...variables,
       });
       servers.push(server);
-      return { ...createApiClient(server.baseUrl), stop: server.stop };
+      return { ...server, ...createApiClient(server.baseUrl) };
     });
     await Promise.all(servers.map(server => server.stop()));
   },

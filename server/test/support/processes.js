@@ -45,18 +45,26 @@ export async function runScript(scriptPath, environment, args) {
 export async function spawnServer(scriptPath, environment) {
   const child = spawnScript(scriptPath, environment);
   const exit = once(child, 'exit');
-  const logEntry = await new Promise((resolve, reject) => {
-    createInterface(child.stdout).on('line', line => {
-      if (line.includes('"Server started"')) {
-        resolve(JSON.parse(line));
-      }
+  const stdoutLines = createInterface(child.stdout);
+  const stderrText = text(child.stderr);
+
+  function waitForLogEntry(message) {
+    return new Promise((resolve, reject) => {
+      stdoutLines.on('line', line => {
+        if (line.includes(`"message":"${message}"`)) {
+          resolve(JSON.parse(line));
+        }
+      });
+      stderrText.then(stderr =>
+        reject(new Error(`${scriptPath} exited: ${stderr}`)),
+      );
     });
-    text(child.stderr).then(stderr =>
-      reject(new Error(`${scriptPath} exited: ${stderr}`)),
-    );
-  });
+  }
+
+  const logEntry = await waitForLogEntry('Server started');
   return {
     logEntry,
+    waitForLogEntry,
     pid: child.pid,
     baseUrl: `http://127.0.0.1:${logEntry.port}`,
 

@@ -3,13 +3,15 @@ import { ApiError } from '../errors.js';
 import { computeSha256 } from '../hashing.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A host that fails without closing its sockets would otherwise hold every pooled connection.
+const QUERY_TIMEOUT_MS = 30_000;
 
 // SQLSTATE classes: connection exception, transaction rollback, insufficient
 // resources and operator intervention.
 const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
 
 function throwTranslatedError(error) {
-  // pg reports a lost socket or a pool timeout as a plain Error.
+  // pg reports a lost socket or a timeout as a plain Error.
   if (
     !(error instanceof pg.DatabaseError) ||
     error.severity === 'FATAL' ||
@@ -86,6 +88,7 @@ export async function connectDatabase({ url, poolSize }) {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     max: poolSize,
     keepAlive: true,
   });

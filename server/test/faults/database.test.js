@@ -1,5 +1,6 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { runMaintenanceStatement } from '../../dev/databases.js';
+import { connectDatabase } from '../../src/db/database.js';
 import { getErrorSummary } from '../support/apiClient.js';
 import { it } from '../support/fixtures.js';
 import { pauseAtInsert, waitUntil } from '../support/polling.js';
@@ -65,5 +66,27 @@ describe('a database outage', () => {
 
     expect(statusDuringOutage).toBe(503);
     await expect.poll(() => getHealthStatus(server)).toBe(200);
+  });
+});
+
+describe('a query that gets no response', () => {
+  it('fails as retryable after 30 seconds', async ({
+    database,
+    onTestFinished,
+  }) => {
+    const pool = await connectDatabase({ url: database.url, poolSize: 1 });
+    await pool.query('SELECT 1');
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    onTestFinished(() => {
+      vi.useRealTimers();
+      return pool.close();
+    });
+
+    const [{ reason }] = await Promise.allSettled([
+      pool.query('SELECT pg_sleep(3600)'),
+      vi.advanceTimersByTimeAsync(30_000),
+    ]);
+
+    expect(reason).toHaveProperty('code', 'service_unavailable');
   });
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { getErrorSummary, sendConcurrently } from './support/apiClient.js';
 import { it as baseIt } from './support/fixtures.js';
+import { createWav } from './support/mediaFiles.js';
 import {
   buildAskBody,
   buildReceipt,
@@ -76,6 +77,22 @@ describe('rate limits', () => {
       '429 too_many_questions',
     );
   });
+
+  it.for([
+    [900_000, 200],
+    [1_100_000, 429],
+  ])(
+    'of 2 MB, after an upload of %i bytes, answer the next with %i',
+    async ([byteCount, status], { startApi }) => {
+      const guest = await startApi({ RATE_LIMIT_UPLOAD_MEGABYTES: '2' });
+      const parent = await guest.createAccountClient();
+      await parent.uploadCard({
+        audioBase64: createWav(byteCount).toString('base64'),
+      });
+
+      expect(await parent.uploadCard()).toHaveProperty('status', status);
+    },
+  );
 
   it('do not withhold the card of a repeated questionId', async ({
     startApi,

@@ -36,7 +36,7 @@ export async function verifyCredentials(
 ) {
   const email = parseEmail(credentials.email);
   // Counting before verifying also limits concurrent guesses.
-  await rateLimiters.passwordAttemptsPerEmail.consumePoint(email);
+  await rateLimiters.passwordAttemptsPerEmail.consumePoints(email);
   const account = await findAccountByEmail(database, email);
   if (!(await verifySecret(account?.passwordHash, credentials.password))) {
     return null;

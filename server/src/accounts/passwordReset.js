@@ -27,7 +27,7 @@ export async function requestPasswordReset(
   request,
 ) {
   const email = parseEmail(request.email);
-  await rateLimiters.passwordResetsPerEmail.consumePoint(email);
+  await rateLimiters.passwordResetsPerEmail.consumePoints(email);
   const account = await findAccountByEmail(database, email);
   await jobQueue.enqueueJobs(database, [
     {

@@ -40,8 +40,8 @@ async function findPreviousOutcome(database, { cardId, quota }) {
 
 function limitQuestionRate({ rateLimiters }, { account, clientAddress }) {
   return account
-    ? rateLimiters.questionsPerAccount.consumePoint(account.id)
-    : rateLimiters.guestQuestionsPerAddress.consumePoint(clientAddress);
+    ? rateLimiters.questionsPerAccount.consumePoints(account.id)
+    : rateLimiters.guestQuestionsPerAddress.consumePoints(clientAddress);
 }
 
 /** Returns the card, or null if a concurrent request with the same questionId saved it first. */

@@ -54,7 +54,7 @@ async function resolveTypedAnswer(dependencies, prompt, { installId, signal }) {
 
   const draft = await generateDraft(dependencies, prompt, signal);
   if (draft.status === 'rejected' && draft.reason !== 'needs_support') {
-    await rateLimiters.rejectionsPerInstall.addPoint(installId);
+    await rateLimiters.rejectionsPerInstall.addPoints(installId);
   }
   return draft;
 }

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { limitByAddress } from '../middleware/addressRateLimit.js';
 import { requireAccount } from '../middleware/authentication.js';
 import { validateRequest } from '../middleware/validation.js';
 import { deleteCard } from './cardDeletion.js';
@@ -7,8 +8,18 @@ import { listCardIds } from './cardQueries.js';
 import { serializeSyncedCard } from './cardSerialization.js';
 import { uploadCard } from './cardUpload.js';
 
+/** Rounds up, so that a card without media also counts. */
+function countUploadMegabytes({
+  body: { imageBase64 = '', audioBase64 = '' },
+}) {
+  const byteCount =
+    Buffer.byteLength(imageBase64, 'base64') +
+    Buffer.byteLength(audioBase64, 'base64');
+  return Math.floor(byteCount / 1_000_000) + 1;
+}
+
 export function createCardRouter(dependencies) {
-  const { config, database } = dependencies;
+  const { config, database, rateLimiters } = dependencies;
   const authenticate = requireAccount(dependencies);
   const router = Router();
 
@@ -44,6 +55,10 @@ export function createCardRouter(dependencies) {
     '/cards',
     authenticate,
     validateRequest({ maxBodySize: '20mb' }),
+    limitByAddress(
+      rateLimiters.uploadMegabytesPerAddress,
+      countUploadMegabytes,
+    ),
     async ({ account, body }, response) => {
       const card = await uploadCard(database, account.id, body);
       response.json(serializeSyncedCard(card, config.publicBaseUrl));

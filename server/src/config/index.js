@@ -40,6 +40,11 @@ const RATE_LIMITS = {
     defaultCount: 5,
     windowSeconds: 3600,
   },
+  uploadMegabytesPerAddress: {
+    variable: 'RATE_LIMIT_UPLOAD_MEGABYTES',
+    defaultCount: 3000,
+    windowSeconds: 3600,
+  },
   reportsPerAddress: {
     variable: 'RATE_LIMIT_REPORTS',
     defaultCount: 30,

@@ -11,9 +11,12 @@ export function getClientAddress(request) {
     : address.toString();
 }
 
-export function limitByAddress(rateLimiter) {
+export function limitByAddress(rateLimiter, countPoints = () => 1) {
   return async (request, _response, next) => {
-    await rateLimiter.consumePoint(getClientAddress(request));
+    await rateLimiter.consumePoints(
+      getClientAddress(request),
+      countPoints(request),
+    );
     next();
   };
 }

@@ -26,16 +26,16 @@ function createRateLimiter(database, name, { maxCount, windowSeconds }) {
     });
   }
 
-  function addPoint(key) {
-    return counters.penalty(computeSha256(key));
+  function addPoints(key, pointCount = 1) {
+    return counters.penalty(computeSha256(key), pointCount);
   }
 
   return {
-    addPoint,
+    addPoints,
 
-    /** Adds a point, and throws a 429 error if that exceeds maxCount. */
-    async consumePoint(key) {
-      const counter = await addPoint(key);
+    /** Adds pointCount points, and throws a 429 error if that exceeds maxCount. */
+    async consumePoints(key, pointCount = 1) {
+      const counter = await addPoints(key, pointCount);
       if (counter.consumedPoints > maxCount) {
         throw createLimitError(counter);
       }

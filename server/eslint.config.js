@@ -1,5 +1,6 @@
 import js from '@eslint/js';
 import globals from 'globals';
+import packageJson from './package.json' with { type: 'json' };
 
 export default [
   js.configs.recommended,
@@ -28,6 +29,10 @@ export default [
               group: ['**/dev/**', '**/test/**', '**/benchmarks/**'],
               message:
                 'src/ must run with dev/, test/ and benchmarks/ deleted.',
+            },
+            {
+              group: Object.keys(packageJson.devDependencies),
+              message: 'src/ must run after npm ci --omit=dev.',
             },
           ],
         },

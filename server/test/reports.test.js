@@ -1,6 +1,4 @@
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { readdir } from 'node:fs/promises';
 import { describe, expect } from 'vitest';
 import { getErrorSummary } from './support/apiClient.js';
 import { it } from './support/fixtures.js';
@@ -71,17 +69,13 @@ describe('npm run reports:list', () => {
   it('saves pictures to --image-directory', async ({
     guest,
     database,
-    onTestFinished,
+    temporaryDirectory,
   }) => {
-    const imageDirectory = await mkdtemp(
-      path.join(tmpdir(), 'wonderpip-reports-'),
-    );
-    onTestFinished(() => rm(imageDirectory, { recursive: true }));
     await postReport(guest, { imageBase64: UPLOAD_MEDIA.imageBase64 });
 
-    await listReports(database, ['--image-directory', imageDirectory]);
+    await listReports(database, ['--image-directory', temporaryDirectory]);
 
-    expect(await readdir(imageDirectory)).toEqual([
+    expect(await readdir(temporaryDirectory)).toEqual([
       expect.stringMatching(/^report-\d+\.jpg$/),
     ]);
   });

@@ -12,8 +12,6 @@ import {
 const MAX_COMPLETION_TOKENS = 4096;
 const MAX_CHAT_BYTE_COUNT = 256_000;
 const MAX_MEDIA_BYTE_COUNT = 12_000_000;
-const MAX_SPEECH_INPUT_LENGTH = 4096;
-const AUDIO_CONTENT_TYPES = { mp3: 'audio/mpeg', wav: 'audio/wav' };
 
 function buildResponseFormat(stage) {
   const schema = z.toJSONSchema(STRUCTURED_OUTPUT_SCHEMAS[stage]);
@@ -94,18 +92,13 @@ export async function requestImage(service, { prompt, signal }) {
     : downloadFile(service, image.url, options);
 }
 
-export async function requestSpeech(service, { text, signal }) {
-  if (text.length > MAX_SPEECH_INPUT_LENGTH) {
-    throw new RangeError(
-      `text length ${text.length} exceeds the speech limit of ${MAX_SPEECH_INPUT_LENGTH}`,
-    );
-  }
+// The protocol allows 4,096 characters, more than a card's title and body can have.
+export function requestSpeech(service, { text, signal }) {
   const { model, voice, format } = service;
-  const bytes = await postJson(
+  return postJson(
     service,
     '/audio/speech',
     { model, voice, input: text, response_format: format },
     { stage: 'speech', maxByteCount: MAX_MEDIA_BYTE_COUNT, signal },
   );
-  return { bytes, contentType: AUDIO_CONTENT_TYPES[format] };
 }

@@ -103,7 +103,7 @@ function getAuthorizationHeaders({ apiKey }) {
 /** options is { stage, maxByteCount, signal }. Resolves with a Buffer. */
 export function postJson(service, path, body, options) {
   return requestBytes(
-    service.baseUrl.replace(/\/$/, '') + path,
+    service.baseUrl + path,
     {
       method: 'POST',
       headers: {

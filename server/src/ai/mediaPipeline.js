@@ -30,9 +30,9 @@ export async function generateApprovedImage(
 export async function generateCardSpeech(aiClient, { title, body, signal }) {
   // Without punctuation, a voice reads the title and the body as one sentence.
   const separator = /[.!?…]$/.test(title) ? ' ' : '. ';
-  const speech = await catchRefusal(
+  const speechBytes = await catchRefusal(
     aiClient.generateSpeech({ text: title + separator + body, signal }),
     null,
   );
-  return speech && parseAudio(speech.bytes);
+  return speechBytes && parseAudio(speechBytes);
 }

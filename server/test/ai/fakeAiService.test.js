@@ -62,7 +62,7 @@ describe('realistic media', () => {
   ])('synthesizes speech as %s', async (format, container) => {
     const speech = { ...fakeAiService.aiConfig.speech, format };
 
-    const { bytes } = await createAiClient({ speech }).generateSpeech({
+    const bytes = await createAiClient({ speech }).generateSpeech({
       text: 'The sky is blue all day.',
     });
 

@@ -40,7 +40,7 @@ describe('a faulty text stage', () => {
     },
   );
 
-  it('is invisible to the child when it fails once', async ({
+  it('still yields a card when it fails only once', async ({
     guest,
     fakeAiService,
   }) => {

@@ -1,5 +1,8 @@
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { PassThrough } from 'node:stream';
 import { test, vi } from 'vitest';
 import { startFakeAiService } from '../../dev/ai/fakeAiService.js';
@@ -46,6 +49,12 @@ export const it = test.extend({
     await once(server.listen(0, '127.0.0.1'), 'listening');
     await use(server.address().port);
     server.close();
+  },
+
+  temporaryDirectory: async ({}, use) => {
+    const directory = await mkdtemp(path.join(tmpdir(), 'wonderpip-'));
+    await use(directory);
+    await rm(directory, { recursive: true });
   },
 
   receiptVerifier: ({}, use) =>

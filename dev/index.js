@@ -1,10 +1,10 @@
 import 'react-native-get-random-values';
-import { AppRegistry, NativeModules } from 'react-native';
+import { AppRegistry, DevSettings, NativeModules } from 'react-native';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { createNativeServices } from '../src/services/nativeServices';
 import { registerBackgroundNotificationHandler } from '../src/services/notifications';
-import { createFakeBilling } from './billing/fakeBilling';
+import { BILLING_OUTCOMES, createFakeBilling } from './billing/fakeBilling';
 
 const DEV_SERVER_PORT = 3000;
 
@@ -17,6 +17,12 @@ const services = {
   ...nativeServices,
   billing: createFakeBilling({ storage: nativeServices.keyValueStorage }),
 };
+
+for (const outcome of BILLING_OUTCOMES) {
+  DevSettings.addMenuItem(`Fake billing: ${outcome}`, () =>
+    services.billing.setOutcome(outcome),
+  );
+}
 
 function DebugApp() {
   return <App services={services} apiBaseUrl={apiBaseUrl} />;

@@ -44,7 +44,9 @@ export async function readOperations(fileStorage, cardId) {
   if (!(await fileStorage.hasFile(fileName))) {
     return [];
   }
-  const entries = (await fileStorage.readFile(fileName, 'utf8'))
+  // Entries are ASCII. The UTF-8 decoder of react-native-fs is slow, and rejects
+  // the whole file for one invalid byte.
+  const entries = (await fileStorage.readFile(fileName, 'ascii'))
     .split('\n')
     .map(line => v.safeParse(entrySchema, line))
     .filter(result => result.success)

@@ -1,5 +1,14 @@
-import { createFakeServices } from '../../test/fakeServices';
+import { createFileStorage } from '../services/fileStorage';
+import {
+  fileSystem,
+  resetFileSystem,
+} from '../services/testDoubles/reactNativeFs';
 import { appendLogEntries, readOperations } from './coloringLog';
+
+jest.mock(
+  'react-native-fs',
+  () => require('../services/testDoubles/reactNativeFs').RNFS,
+);
 
 let fileStorage;
 
@@ -24,7 +33,8 @@ async function readOperationIds() {
 }
 
 beforeEach(() => {
-  ({ fileStorage } = createFakeServices());
+  resetFileSystem();
+  fileStorage = createFileStorage();
 });
 
 it('reads back an appended operation', async () => {
@@ -53,6 +63,24 @@ it('loses only the operation whose append was interrupted', async () => {
   await appendEntries(createStroke('c'));
 
   expect(await readOperationIds()).toEqual(['a', 'c']);
+});
+
+it('reads an operation once when a full disk cut its first append short', async () => {
+  await appendEntries(createStroke('a'));
+  fileSystem.isDiskFull = true;
+  await expect(appendEntries(createStroke('b'))).rejects.toThrow('ENOSPC');
+  fileSystem.isDiskFull = false;
+
+  await appendEntries(createStroke('b'));
+
+  expect(await readOperationIds()).toEqual(['a', 'b']);
+});
+
+it('skips a line that is not valid UTF-8', async () => {
+  await fileStorage.writeFile('card-1.coloring.jsonl', '////', 'base64');
+  await appendEntries(createStroke('a'));
+
+  expect(await readOperationIds()).toEqual(['a']);
 });
 
 it('skips a stroke with invalid path data', async () => {

@@ -1,5 +1,5 @@
 // Models react-native-fs 2.20: RNFSManager and Downloader, in Java and Objective-C.
-import { Buffer } from 'node:buffer';
+import { Buffer, isUtf8 } from 'node:buffer';
 import { posix } from 'node:path';
 import { Platform } from 'react-native';
 import { createPendingPromise } from './promises';
@@ -33,7 +33,7 @@ function assertPathExists(path) {
 function writeBytes(path, bytes) {
   assertPathExists(posix.dirname(path));
   if (fileSystem.isDiskFull) {
-    fileSystem.bytesByPath.set(path, bytes.subarray(0, 1));
+    fileSystem.bytesByPath.set(path, bytes.subarray(0, -1));
     throw new Error('ENOSPC: no space left on device');
   }
   fileSystem.bytesByPath.set(path, bytes);
@@ -108,7 +108,11 @@ export const RNFS = {
   },
   async readFile(path, encoding) {
     assertPathExists(path);
-    return fileSystem.bytesByPath.get(path).toString(encoding);
+    const bytes = fileSystem.bytesByPath.get(path);
+    if (encoding === 'utf8' && !isUtf8(bytes)) {
+      throw new Error('Invalid UTF-8 detected');
+    }
+    return bytes.toString(encoding);
   },
   async writeFile(path, contents, encoding) {
     writeBytes(path, Buffer.from(contents, encoding));

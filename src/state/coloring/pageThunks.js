@@ -36,11 +36,16 @@ async function createLineArt(fileStorage, card, hasOperations) {
   }
   const lineArtImage = createLineArtImage(pictureImage);
   pictureImage.dispose();
-  await fileStorage.writeFile(
-    getLineArtFileName(card.id),
-    lineArtImage.encodeToBase64(),
-    'base64',
-  );
+  await fileStorage.deleteFile(blankMarkerFileName);
+  try {
+    await fileStorage.writeFile(
+      getLineArtFileName(card.id),
+      lineArtImage.encodeToBase64(),
+      'base64',
+    );
+  } catch {
+    // The next opening traces the same lines again.
+  }
   return lineArtImage;
 }
 

@@ -101,6 +101,25 @@ describe('openColoringPage', () => {
     expect(await countPageRegions()).toBe(1);
   });
 
+  it('traces a late picture again when its line art is lost after painting', async () => {
+    await openPage();
+    await addPicture();
+    await openPage();
+    await addFill();
+
+    await services.fileStorage.deleteFile('card-1.coloring-lines.png');
+
+    expect(await countPageRegions()).toBe(2);
+  });
+
+  it('opens the page when the disk is too full to save the line art', async () => {
+    await addPicture();
+
+    services.fileStorage.writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
+
+    expect(await countPageRegions()).toBe(2);
+  });
+
   it('still has the drawing after a failed read', async () => {
     await openPage();
     await addFill();

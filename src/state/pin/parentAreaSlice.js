@@ -1,13 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-// Times are performance.now() values, which ignore the device clock and are
-// meaningless in another process. This slice is therefore never persisted.
 export const parentAreaSlice = createSlice({
   name: 'parentArea',
   initialState: {
     isOpen: false,
     isUnlocked: false,
+    // A performance.now() value, which a change of the device clock cannot move.
     lockoutEndTime: 0,
+    // A Date.now() value, because performance.now() stops while Android sleeps.
     dialogEndTime: 0,
   },
   reducers: {

@@ -10,7 +10,7 @@ const DIALOG_CLOSE_DURATION_MS = 500;
 
 export function lockUnlessDialogIsOpen() {
   return (dispatch, getState) => {
-    if (performance.now() >= selectDialogEndTime(getState())) {
+    if (Date.now() >= selectDialogEndTime(getState())) {
       dispatch(parentAreaLocked());
     }
   };
@@ -19,13 +19,13 @@ export function lockUnlessDialogIsOpen() {
 /** Android reports a purchase or permission dialog as backgrounding. */
 export function runSystemDialog(openDialog) {
   return async dispatch => {
-    dispatch(dialogEndTimeChanged(performance.now() + MAX_DIALOG_DURATION_MS));
+    const deadline = Date.now() + MAX_DIALOG_DURATION_MS;
+    dispatch(dialogEndTimeChanged(deadline));
     try {
       return await openDialog();
     } finally {
-      dispatch(
-        dialogEndTimeChanged(performance.now() + DIALOG_CLOSE_DURATION_MS),
-      );
+      const closeTime = Date.now() + DIALOG_CLOSE_DURATION_MS;
+      dispatch(dialogEndTimeChanged(Math.min(closeTime, deadline)));
     }
   };
 }

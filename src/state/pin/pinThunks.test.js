@@ -21,8 +21,19 @@ async function enterWrongPins(targetStore, attemptCount) {
   }
 }
 
-function openEndlessDialog() {
-  store.dispatch(runSystemDialog(() => new Promise(() => {})));
+/** Backgrounds the app, as Android does. Returns closeDialog. */
+function openSystemDialog() {
+  let resolveDialog;
+  const dialogPromise = new Promise(resolve => {
+    resolveDialog = resolve;
+  });
+  const resultPromise = store.dispatch(runSystemDialog(() => dialogPromise));
+  store.dispatch(appBackgrounded());
+
+  return function closeDialog() {
+    resolveDialog();
+    return resultPromise;
+  };
 }
 
 beforeEach(async () => {
@@ -109,22 +120,44 @@ it('stays locked when the check succeeds after the parent has left', async () =>
   expect(selectIsParentAreaUnlocked(store.getState())).toBe(false);
 });
 
-it("stays unlocked when the app's own dialog backgrounds it", async () => {
-  await store.dispatch(unlockWithPin(PIN));
-  openEndlessDialog();
+describe('with a dialog that the app opened', () => {
+  let closeDialog;
 
-  store.dispatch(appBackgrounded());
+  beforeEach(async () => {
+    await store.dispatch(unlockWithPin(PIN));
+    closeDialog = openSystemDialog();
+  });
 
-  expect(selectIsParentAreaUnlocked(store.getState())).toBe(true);
-});
+  it.each([
+    [119_000, true],
+    [120_000, false],
+  ])(
+    'after it closes at %i ms, isUnlocked is %s',
+    async (elapsedMs, expected) => {
+      await jest.advanceTimersByTimeAsync(elapsedMs);
 
-it('locks on return when a dialog was left open for two minutes', async () => {
-  await store.dispatch(unlockWithPin(PIN));
-  openEndlessDialog();
-  store.dispatch(appBackgrounded());
+      await closeDialog();
+      store.dispatch(appForegrounded());
 
-  await jest.advanceTimersByTimeAsync(120_000);
-  store.dispatch(appForegrounded());
+      expect(selectIsParentAreaUnlocked(store.getState())).toBe(expected);
+    },
+  );
 
-  expect(selectIsParentAreaUnlocked(store.getState())).toBe(false);
+  it('locks after the device slept, which stops the monotonic clock', () => {
+    jest.setSystemTime(Date.now() + 3_600_000);
+
+    store.dispatch(appForegrounded());
+
+    expect(selectIsParentAreaUnlocked(store.getState())).toBe(false);
+  });
+
+  it('locks when the app goes to the background afterwards', async () => {
+    await closeDialog();
+    store.dispatch(appForegrounded());
+    await jest.advanceTimersByTimeAsync(500);
+
+    store.dispatch(appBackgrounded());
+
+    expect(selectIsParentAreaUnlocked(store.getState())).toBe(false);
+  });
 });

@@ -2,7 +2,7 @@ export const MEDIA_FIELDS = {
   image: { idField: 'imageMediaId', fileNameField: 'imageFileName' },
   audio: { idField: 'audioMediaId', fileNameField: 'audioFileName' },
 };
-export const MEDIA_KINDS = Object.keys(MEDIA_FIELDS);
+const MEDIA_KINDS = Object.keys(MEDIA_FIELDS);
 
 export function isMediaPending(card, mediaKind) {
   const { idField, fileNameField } = MEDIA_FIELDS[mediaKind];

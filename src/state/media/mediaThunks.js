@@ -36,6 +36,10 @@ function selectCanDownloadMedia(state, cardId) {
   );
 }
 
+function selectDownloadableCardIds(state, cardIds) {
+  return cardIds.filter(cardId => selectCanDownloadMedia(state, cardId));
+}
+
 /** Resolves with the changes to the card, or null while the server generates. */
 function downloadMediaFile(card, mediaKind) {
   return async (dispatch, getState, { api, fileStorage }) => {
@@ -89,13 +93,10 @@ function attemptDownloads(cardIds) {
 /** Never rejects: what is still pending afterwards resumes at the next sync. */
 export function downloadCardMedia(requestedCardIds) {
   return async (dispatch, getState) => {
-    function filterDownloadable(ids) {
-      return ids.filter(cardId => selectCanDownloadMedia(getState(), cardId));
-    }
-
-    const cardIds = filterDownloadable(requestedCardIds).filter(
-      cardId => !selectIsDownloadingMedia(getState(), cardId),
-    );
+    const cardIds = selectDownloadableCardIds(
+      getState(),
+      requestedCardIds,
+    ).filter(cardId => !selectIsDownloadingMedia(getState(), cardId));
     if (cardIds.length === 0) {
       return;
     }
@@ -104,12 +105,15 @@ export function downloadCardMedia(requestedCardIds) {
     let failureCount = 0;
     for (let pollIndex = 0; pollIndex < MAX_POLL_COUNT; pollIndex += 1) {
       try {
-        await dispatch(attemptDownloads(filterDownloadable(cardIds)));
+        await dispatch(
+          attemptDownloads(selectDownloadableCardIds(getState(), cardIds)),
+        );
         failureCount = 0;
       } catch {
         failureCount += 1;
       }
-      const isComplete = filterDownloadable(cardIds).length === 0;
+      const isComplete =
+        selectDownloadableCardIds(getState(), cardIds).length === 0;
       if (isComplete || failureCount === MAX_FAILURE_COUNT) {
         break;
       }
@@ -122,11 +126,18 @@ export function downloadCardMedia(requestedCardIds) {
 export function downloadPendingMedia() {
   return (dispatch, getState, { enqueueMediaBacklog }) =>
     enqueueMediaBacklog(async () => {
-      const cardIds = selectCardsNewestFirst(getState())
-        .map(card => card.id)
-        .filter(cardId => selectCanDownloadMedia(getState(), cardId));
+      const cardIds = selectDownloadableCardIds(
+        getState(),
+        selectCardsNewestFirst(getState()).map(card => card.id),
+      );
       for (const batch of splitIntoBatches(cardIds, CARDS_PER_BATCH)) {
         await dispatch(downloadCardMedia(batch));
+        // A full disk or an unreachable server would fail the other batches too.
+        if (
+          selectDownloadableCardIds(getState(), batch).length === batch.length
+        ) {
+          break;
+        }
       }
     });
 }

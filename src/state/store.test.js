@@ -122,6 +122,42 @@ it('finishes an interrupted deletion at launch', async () => {
   expect(await fileStorage.listFileNames()).toEqual([]);
 });
 
+it('erases a file that a killed download left after its card was deleted', async () => {
+  const device = await openStoreWithTwoCards();
+  const { fileStorage } = device.services;
+  await device.store.dispatch(deleteQuestions(['question-1']));
+  await fileStorage.writeFile('card-1.image.download', 'bytes', 'utf8');
+
+  await relaunchStore(device);
+
+  expect(await fileStorage.listFileNames()).toEqual([]);
+});
+
+describe('with more records than Android accepts in one call', () => {
+  const cards = Array.from({ length: 1000 }, (_, cardIndex) =>
+    createSyncedCard(cardIndex),
+  );
+  let device;
+
+  beforeEach(async () => {
+    device = await openTestStore();
+    await device.store.dispatch(saveServerCards(cards, null));
+  });
+
+  it('loads every card', async () => {
+    expect(listCardIds(await relaunchStore(device))).toHaveLength(1000);
+  });
+
+  it('erases every deleted card', async () => {
+    await device.store.dispatch(
+      deleteQuestions(cards.map(card => card.question.id)),
+    );
+
+    const keys = await device.services.keyValueStorage.getAllKeys();
+    expect(keys.filter(key => key.startsWith('card:'))).toEqual([]);
+  });
+});
+
 it('writes only the new records when it saves a card', async () => {
   const { store, services } = await openStoreWithTwoCards();
 
@@ -154,7 +190,7 @@ it('treats an unreadable token as an expired session, not as a guest', async () 
   expect(selectIsSessionExpired(store.getState())).toBe(true);
 });
 
-it.each(['pin', 'session'])(
+it.each(['pin', 'session', 'discardedToken'])(
   'clears the %s of an earlier install on first launch',
   async key => {
     const services = createFakeServices();

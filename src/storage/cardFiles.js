@@ -15,10 +15,14 @@ export function getDownloadFileName(cardId, mediaKind) {
 }
 
 /** Every file of a card, coloring files included, is named `<cardId>.*`. */
+export function parseCardId(fileName) {
+  return fileName.split('.')[0];
+}
+
 export async function deleteCardFiles(fileStorage, cardIds) {
   const cardIdSet = new Set(cardIds);
   for (const fileName of await fileStorage.listFileNames()) {
-    if (cardIdSet.has(fileName.split('.')[0])) {
+    if (cardIdSet.has(parseCardId(fileName))) {
       await fileStorage.deleteFile(fileName);
     }
   }

@@ -4,6 +4,7 @@ import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 
 const PIN_KEY = 'pin';
 const SESSION_KEY = 'session';
+const DISCARDED_TOKEN_KEY = 'discardedToken';
 const SALT_BYTE_COUNT = 16;
 // No iteration count protects 10,000 values; the keychain and the lockout do.
 const PIN_ITERATION_COUNT = 1000;
@@ -42,7 +43,23 @@ export function removeSession(secureStorage) {
   return secureStorage.removeItem(SESSION_KEY);
 }
 
+export function writeDiscardedToken(secureStorage, token) {
+  return secureStorage.setItem(DISCARDED_TOKEN_KEY, token);
+}
+
+export function readDiscardedToken(secureStorage) {
+  return secureStorage.getItem(DISCARDED_TOKEN_KEY);
+}
+
+/** Keeps a later token that has replaced `token`. */
+export async function removeDiscardedToken(secureStorage, token) {
+  if ((await readDiscardedToken(secureStorage)) === token) {
+    await secureStorage.removeItem(DISCARDED_TOKEN_KEY);
+  }
+}
+
 export async function removeCredentials(secureStorage) {
-  await secureStorage.removeItem(PIN_KEY);
-  await removeSession(secureStorage);
+  for (const key of [PIN_KEY, SESSION_KEY, DISCARDED_TOKEN_KEY]) {
+    await secureStorage.removeItem(key);
+  }
 }

@@ -1,7 +1,12 @@
 import * as v from 'valibot';
 import { AppError } from '../utils/appError';
+import { splitIntoBatches } from '../utils/arrays';
 import { migrateValue, STORAGE_VERSION } from './migrations';
 import { RECORD_SCHEMAS } from './schemas';
+
+// On Android, getMany and removeMany bind one SQL parameter per key, and the
+// SQLite of Android 11 and earlier accepts at most 999.
+const KEYS_PER_CALL = 500;
 
 function getRecordKey(kind, id) {
   return `${kind}:${id}`;
@@ -24,9 +29,14 @@ const envelopeSchema = v.pipe(
 export async function readRecords(keyValueStorage, kind) {
   const allKeys = await keyValueStorage.getAllKeys();
   const keys = allKeys.filter(key => key.startsWith(getRecordKey(kind, '')));
-  const jsonByKey = keys.length > 0 ? await keyValueStorage.getMany(keys) : {};
+  const batches = await Promise.all(
+    splitIntoBatches(keys, KEYS_PER_CALL).map(batchKeys =>
+      keyValueStorage.getMany(batchKeys),
+    ),
+  );
 
-  return Object.values(jsonByKey)
+  return batches
+    .flatMap(jsonByKey => Object.values(jsonByKey))
     .map(json => v.safeParse(envelopeSchema, json))
     .filter(result => result.success)
     .map(result => migrateValue({ kind, ...result.output }))
@@ -46,8 +56,9 @@ export async function writeRecords(keyValueStorage, { cards, questions }) {
   }
 }
 
-export function removeCardRecords(keyValueStorage, cardIds) {
-  return keyValueStorage.removeMany(
-    cardIds.map(cardId => getRecordKey('card', cardId)),
-  );
+export async function removeCardRecords(keyValueStorage, cardIds) {
+  const keys = cardIds.map(cardId => getRecordKey('card', cardId));
+  for (const batchKeys of splitIntoBatches(keys, KEYS_PER_CALL)) {
+    await keyValueStorage.removeMany(batchKeys);
+  }
 }

@@ -1,3 +1,13 @@
+// On Android 11 and earlier, SQLite binds at most this many parameters.
+const MAX_KEY_COUNT = 999;
+
+function validateKeyCount(keys) {
+  if (keys.length > MAX_KEY_COUNT) {
+    throw new Error(`too many SQL variables: keys.length is ${keys.length}`);
+  }
+  return keys;
+}
+
 export function createFakeKeyValueStorage() {
   const valuesByKey = new Map();
 
@@ -15,7 +25,9 @@ export function createFakeKeyValueStorage() {
     }),
     getAllKeys: jest.fn(async () => [...valuesByKey.keys()]),
     getMany: jest.fn(async keys =>
-      Object.fromEntries(keys.map(key => [key, getValue(key)])),
+      Object.fromEntries(
+        validateKeyCount(keys).map(key => [key, getValue(key)]),
+      ),
     ),
     setMany: jest.fn(async entries => {
       for (const [key, value] of Object.entries(entries)) {
@@ -23,7 +35,7 @@ export function createFakeKeyValueStorage() {
       }
     }),
     removeMany: jest.fn(async keys => {
-      keys.forEach(key => valuesByKey.delete(key));
+      validateKeyCount(keys).forEach(key => valuesByKey.delete(key));
     }),
   };
 }

@@ -1,3 +1,4 @@
+import { parseCardId } from '../../storage/cardFiles';
 import { createAnsweredQuestion } from './recordFactories';
 
 function clearMissingFileNames(card, fileNameSet) {
@@ -12,9 +13,19 @@ function clearMissingFileNames(card, fileNameSet) {
   };
 }
 
+// A download or a drawing can finish after its card's erasure.
+function listDeletedCardIdsWithFiles(questions, fileNames) {
+  const cardIdSet = new Set(fileNames.map(parseCardId));
+  return questions
+    .filter(
+      ({ status, cardId }) => status === 'deleted' && cardIdSet.has(cardId),
+    )
+    .map(tombstone => tombstone.cardId);
+}
+
 /**
  * Makes stored records consistent after a kill or file damage:
- * - a card whose question is a tombstone is returned in deletedCardIds;
+ * - a deleted card that still has a record or a file is in deletedCardIds;
  * - a missing media file becomes pending, so it is downloaded again;
  * - a card without an answered question gets one, so History can delete it.
  */
@@ -24,7 +35,10 @@ export function repairRecords({ storedCards, storedQuestions, fileNames }) {
     storedQuestions.map(question => [question.id, question]),
   );
   const cards = [];
-  const deletedCardIds = [];
+  const deletedCardIds = listDeletedCardIdsWithFiles(
+    storedQuestions,
+    fileNames,
+  );
 
   for (const card of storedCards) {
     const question = questionsById.get(card.questionId) ?? {

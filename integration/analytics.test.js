@@ -4,6 +4,7 @@ import {
   consentWithdrawn,
   statsToggled,
 } from '../src/state/profile/profileSlice';
+import { selectSyncStatus } from '../src/state/sync/syncSlice';
 import { openDevice, queryRows } from './support/device';
 
 const EMPTY_BATCH = { events: [], crashReports: [] };
@@ -11,6 +12,7 @@ const EMPTY_BATCH = { events: [], crashReports: [] };
 let device;
 
 beforeEach(async () => {
+  await queryRows('TRUNCATE event_counts, crash_reports');
   device = await openDevice();
 });
 
@@ -56,4 +58,14 @@ it('sends a crash without its message at the next launch', async () => {
   const rows = await queryRows('SELECT * FROM crash_reports');
   expect(rows).toMatchObject([{ error_name: 'RangeError' }]);
   expect(JSON.stringify(rows)).not.toContain('Mia');
+});
+
+it('does not show a failed statistics request as a failed backup', async () => {
+  await device.signUp();
+  device.dispatch(statsToggled(true));
+  device.proxy.loseResponses('POST /events');
+
+  await device.createCard();
+
+  expect(device.readState(selectSyncStatus)).toBe('succeeded');
 });

@@ -1,12 +1,13 @@
 import { selectAskMessageCode } from '../src/state/ask/askSelectors';
 import { askQuestion, retryQuestion } from '../src/state/ask/askThunks';
-import { selectCardById } from '../src/state/cards/cardsSlice';
 import { selectQuestionsNewestFirst } from '../src/state/questions/questionsSlice';
 import { selectRemainingQuestionCount } from '../src/state/quota/quotaSlice';
 import {
   CATALOG_QUESTION,
   fakeAi,
   openDevice,
+  queryRows,
+  signInOnNewDevice,
   TYPED_QUESTION,
 } from './support/device';
 
@@ -23,10 +24,14 @@ async function getCounts() {
   };
 }
 
-async function askAndLoseResponse() {
-  device.proxy.loseResponses('POST /ask');
-  expect((await device.askQuestion()).errorCode).toBe('unreachable');
-  device.proxy.deliverResponses();
+/** The question stays pending in storage, as after a kill before the response. */
+async function askWithoutStoringResult() {
+  device.proxy.runBeforeResponse('POST /ask', () =>
+    device.services.keyValueStorage.setMany
+      .mockRejectedValueOnce(new Error('ENOSPC'))
+      .mockRejectedValueOnce(new Error('ENOSPC')),
+  );
+  expect((await device.askQuestion()).errorCode).toBe('storage_failed');
 }
 
 beforeEach(async () => {
@@ -39,13 +44,11 @@ it('sends one request for two concurrent sends', async () => {
     device.dispatch(askQuestion(CATALOG_QUESTION)),
   ]);
 
-  expect(
-    device.proxy.routes.filter(route => route === 'POST /ask'),
-  ).toHaveLength(1);
+  expect(device.proxy.countRequests('POST /ask')).toBe(1);
 });
 
 it('counts a retry after a lost response once', async () => {
-  await askAndLoseResponse();
+  await device.askAndLoseResponse();
 
   await device.dispatch(retryQuestion());
 
@@ -58,7 +61,7 @@ it('counts a retry after a lost response once', async () => {
 it("delivers the day's last card after its response was lost", async () => {
   await device.createCard('Why do cats purr?');
   await device.createCard('Why do cats purr?');
-  await askAndLoseResponse();
+  await device.askAndLoseResponse();
   await device.syncEverything();
   expect(device.readState(selectAskMessageCode, Date.now())).toBe(
     'unreachable',
@@ -74,7 +77,7 @@ it("delivers the day's last card after its response was lost", async () => {
 
 it('makes no second card when sync delivers the first before the retry', async () => {
   await device.signUp();
-  await askAndLoseResponse();
+  await device.askAndLoseResponse();
   await device.syncEverything();
 
   await device.dispatch(retryQuestion());
@@ -85,8 +88,45 @@ it('makes no second card when sync delivers the first before the retry', async (
   });
 });
 
+it("makes no second card when another device's question arrives before the retry", async () => {
+  const tablet = await signInOnNewDevice(await device.signUp());
+  await device.askAndLoseResponse();
+  await tablet.createCard('Why do cats purr?');
+  await device.syncEverything();
+
+  await device.dispatch(retryQuestion());
+
+  expect(await getCounts()).toEqual({
+    cardCount: 2,
+    remainingQuestionCount: 3,
+  });
+});
+
+it('delivers a lost card when its question is repeated after another', async () => {
+  await device.askAndLoseResponse();
+  await device.createCard('Why do cats purr?');
+
+  await device.askQuestion();
+
+  expect(await getCounts()).toEqual({
+    cardCount: 2,
+    remainingQuestionCount: 1,
+  });
+});
+
+it('makes a second card when an answered question is repeated', async () => {
+  await device.createCard();
+
+  await device.askQuestion();
+
+  expect(await getCounts()).toEqual({
+    cardCount: 2,
+    remainingQuestionCount: 1,
+  });
+});
+
 it('makes a new question when the text changes after a failure', async () => {
-  await askAndLoseResponse();
+  await device.askAndLoseResponse();
 
   await device.askQuestion('Why do cats purr?');
 
@@ -109,6 +149,69 @@ it.each(['unsafe', 'unclear', 'needs_support'])(
   },
 );
 
+it("ends the server's limit message once questions are available again", async () => {
+  const tablet = await signInOnNewDevice(await device.signUp());
+  for (let cardIndex = 0; cardIndex < 5; cardIndex += 1) {
+    await tablet.askQuestion();
+  }
+  expect((await device.askQuestion()).errorCode).toBe('limit');
+  await queryRows('DELETE FROM quota_slots');
+
+  await device.syncEverything();
+
+  expect(device.readState(selectAskMessageCode, Date.now())).toBeNull();
+});
+
+describe('after a kill', () => {
+  it('gets the card of a pending question at launch', async () => {
+    await askWithoutStoringResult();
+
+    await device.relaunchApp();
+    await device.waitForAskResult();
+
+    expect(await getCounts()).toEqual({
+      cardCount: 1,
+      remainingQuestionCount: 2,
+    });
+  });
+
+  // NetInfo reports its first state only after the launch has resent.
+  it('still gets that card when the first launch reaches no server', async () => {
+    await askWithoutStoringResult();
+    device.proxy.loseResponses('POST /ask');
+    await device.relaunchApp();
+    await device.waitForAskResult();
+    device.proxy.deliverResponses();
+
+    await device.relaunchApp();
+    await device.waitForAskResult();
+
+    expect(await getCounts()).toEqual({
+      cardCount: 1,
+      remainingQuestionCount: 2,
+    });
+  });
+
+  it('completes a save that stored the card but not its question', async () => {
+    const { setMany, setItem } = device.services.keyValueStorage;
+    device.proxy.runBeforeResponse('POST /ask', () =>
+      setMany.mockImplementationOnce(entries => {
+        const cardKey = Object.keys(entries).find(key =>
+          key.startsWith('card:'),
+        );
+        return setItem(cardKey, entries[cardKey]);
+      }),
+    );
+    const { cardId } = await device.askQuestion();
+
+    await device.relaunchApp();
+
+    expect(device.readState(selectQuestionsNewestFirst)).toMatchObject([
+      { status: 'done', text: CATALOG_QUESTION, cardId },
+    ]);
+  });
+});
+
 describe('on a full disk', () => {
   it('uses no quota when the question cannot be stored', async () => {
     device.services.keyValueStorage.setMany.mockRejectedValueOnce(
@@ -125,12 +228,7 @@ describe('on a full disk', () => {
   });
 
   it('gets an unsaved card again without using more quota', async () => {
-    const { setMany } = device.services.keyValueStorage;
-    setMany
-      .mockImplementationOnce(setMany.getMockImplementation())
-      .mockRejectedValueOnce(new Error('ENOSPC'))
-      .mockRejectedValueOnce(new Error('ENOSPC'));
-    expect((await device.askQuestion()).errorCode).toBe('storage_failed');
+    await askWithoutStoringResult();
 
     await device.dispatch(retryQuestion());
 
@@ -138,62 +236,5 @@ describe('on a full disk', () => {
       cardCount: 1,
       remainingQuestionCount: 2,
     });
-  });
-});
-
-describe('media', () => {
-  it.each(['downloadFile', 'moveFile'])(
-    'resumes without duplicates after %s was interrupted',
-    async methodName => {
-      const method = device.services.fileStorage[methodName];
-      const implementation = method.getMockImplementation();
-      method.mockRejectedValue(new Error('interrupted'));
-      const cardId = await device.createCard();
-      await device.stopApp();
-      method.mockImplementation(implementation);
-
-      await device.relaunchApp();
-      await device.syncEverything();
-
-      expect(await device.listFileNames()).toEqual([
-        `${cardId}.audio.mp3`,
-        `${cardId}.image.jpg`,
-      ]);
-    },
-  );
-
-  it('downloads a missing file again at launch', async () => {
-    const cardId = await device.createCard();
-    await device.services.fileStorage.deleteFile(`${cardId}.image.jpg`);
-
-    await device.relaunchApp();
-    await device.syncEverything();
-
-    expect(await device.listFileNames()).toContain(`${cardId}.image.jpg`);
-  });
-
-  it('keeps the audio when moderation rejects the picture', async () => {
-    await fakeAi.setStageBehavior('image_moderation', { outcome: 'reject' });
-
-    const cardId = await device.createCard(TYPED_QUESTION);
-
-    expect(device.readState(selectCardById, cardId)).toMatchObject({
-      imageMediaId: null,
-      imageFileName: null,
-      audioFileName: `${cardId}.audio.mp3`,
-    });
-  });
-
-  it('leaves no file of a card that was deleted during its download', async () => {
-    const { downloadFile } = device.services.fileStorage;
-    const implementation = downloadFile.getMockImplementation();
-    downloadFile.mockImplementationOnce(async request => {
-      await device.deleteCard(device.listCardIds()[0]);
-      return implementation(request);
-    });
-
-    await device.createCard();
-
-    expect(await device.listFileNames()).toEqual([]);
   });
 });

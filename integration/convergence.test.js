@@ -11,6 +11,11 @@ const OPERATIONS = {
       expectedCardIds.add(cardId);
     }
   },
+  async retryLostQuestion(device, expectedCardIds) {
+    device.services.network.setOnline(true);
+    await device.askAndLoseResponse();
+    await OPERATIONS.askQuestion(device, expectedCardIds);
+  },
   async deleteOldestCard(device, expectedCardIds) {
     const cardId = device.listCardIds().at(-1);
     if (cardId) {

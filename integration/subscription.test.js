@@ -1,4 +1,8 @@
-import { selectAccount } from '../src/state/account/accountSlice';
+import {
+  accountReceived,
+  selectAccount,
+  selectIsSubscriptionActive,
+} from '../src/state/account/accountSlice';
 import { signOut } from '../src/state/account/accountThunks';
 import { selectRemainingQuestionCount } from '../src/state/quota/quotaSlice';
 import {
@@ -50,13 +54,38 @@ it('keeps a receipt whose upload failed, and redeems it after a relaunch', async
   expect(phone.readState(selectAccount).tier).toBe('pro');
 });
 
-it('stops retrying a forged receipt', async () => {
-  jest
-    .spyOn(phone.services.billing, 'purchase')
-    .mockResolvedValue({ receipt: 'forged' });
+it('stays paid when an older account response arrives after the purchase', async () => {
+  phone.proxy.runBeforeResponse('GET /account', () =>
+    phone.dispatch(purchasePlan('monthly')),
+  );
+
+  await phone.syncEverything();
+
+  expect(phone.readState(selectAccount).tier).toBe('pro');
+});
+
+it('learns of a renewal at the next sync', async () => {
+  await phone.dispatch(purchasePlan('monthly'));
+  const proExpiresAt = '2020-01-01T00:00:00.000Z';
+  await queryRows(
+    'UPDATE subscriptions SET expires_at = $1, next_verification_at = $1 WHERE account_id = $2',
+    [proExpiresAt, phone.readState(selectAccount).userId],
+  );
+  phone.dispatch(accountReceived({ proExpiresAt }));
+
+  await phone.syncEverything();
+
+  expect(phone.readState(selectIsSubscriptionActive, Date.now())).toBe(true);
+});
+
+it.each([
+  ['forged', 'invalid_receipt'],
+  ['fake:transaction-1:monthly:1:ends', 'receipt_expired'],
+])('stops retrying the receipt %s after %s', async (receipt, code) => {
+  jest.spyOn(phone.services.billing, 'purchase').mockResolvedValue({ receipt });
 
   await expect(phone.dispatch(purchasePlan('monthly'))).rejects.toMatchObject({
-    code: 'invalid_receipt',
+    code,
   });
 
   expect(phone.readState(selectPendingReceipt)).toBeNull();
@@ -79,8 +108,10 @@ it('returns to five questions a day after a lapse', async () => {
 
   await phone.dispatch(purchasePlan('monthly'));
 
-  expect(phone.readState(selectRemainingQuestionCount, Date.now())).toBeNull();
+  const expiryTime = Date.parse(phone.readState(selectAccount).proExpiresAt);
   expect(
-    phone.readState(selectRemainingQuestionCount, Date.now() + 60_000),
-  ).toBe(5);
+    [expiryTime - 1, expiryTime].map(now =>
+      phone.readState(selectRemainingQuestionCount, now),
+    ),
+  ).toEqual([null, 5]);
 });

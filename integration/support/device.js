@@ -12,6 +12,7 @@ import { completeOnboarding } from '../../src/state/profile/profileThunks';
 import { deleteQuestions } from '../../src/state/questions/historyThunks';
 import { openStore } from '../../src/state/store';
 import { syncWithServer } from '../../src/state/sync/syncThunks';
+import { waitForDelay } from '../../src/utils/timers';
 import { createLogin } from '../../test/app/testData';
 import { flushSettings, ONBOARDING_VALUES } from '../../test/app/testStore';
 import { createFakeServices } from '../../test/fakeServices';
@@ -22,6 +23,8 @@ import { startProxy } from './proxy';
 export const CATALOG_QUESTION = 'Why is the sky blue?';
 export const TYPED_QUESTION = 'How do magnets work?';
 export const fakeAi = createFakeAiClient(process.env.FAKE_AI_URL);
+
+const POLL_INTERVAL_MS = 10;
 
 const openDevices = [];
 
@@ -84,6 +87,18 @@ class Device {
     return this.readState(selectAsk);
   }
 
+  async waitForAskResult() {
+    while (this.readState(selectAsk).isGeneratingCard) {
+      await waitForDelay(POLL_INTERVAL_MS);
+    }
+  }
+
+  async askAndLoseResponse(text) {
+    this.proxy.loseResponses('POST /ask');
+    expect((await this.askQuestion(text)).errorCode).toBe('unreachable');
+    this.proxy.deliverResponses();
+  }
+
   /** Resolves with the id of a new card whose media is on the device. */
   async createCard(text) {
     const { cardId } = await this.askQuestion(text);
@@ -111,14 +126,19 @@ class Device {
 export async function openDevice() {
   const services = createFakeServices();
   services.billing = createFakeBilling({ storage: services.keyValueStorage });
-  const device = new Device(
-    services,
-    await startProxy(process.env.API_BASE_URL),
-  );
+  const proxy = await startProxy(process.env.API_BASE_URL);
+  services.network.subscribeToConnectivity(proxy.setReachable);
+  const device = new Device(services, proxy);
   openDevices.push(device);
   await device.launchApp();
   await device.dispatch(completeOnboarding(ONBOARDING_VALUES));
   await device.syncEverything();
+  return device;
+}
+
+export async function signInOnNewDevice(login) {
+  const device = await openDevice();
+  await device.signIn(login);
   return device;
 }
 

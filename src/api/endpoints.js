@@ -11,8 +11,9 @@ export function createApi({ sendRequest, downloadFile }) {
   }
 
   return {
-    /** @type {(data: Schemas['AskRequest']) => Promise<Schemas['AskResponse']>} */
-    askQuestion: data => sendRequest({ method: 'POST', url: '/ask', data }),
+    /** @type {(data: Schemas['AskRequest'], userId: string | null) => Promise<Schemas['AskResponse']>} */
+    askQuestion: (data, userId) =>
+      sendRequest({ method: 'POST', url: '/ask', data, userId }),
 
     /** @returns {Promise<Schemas['Quota']>} */
     getQuota: params => sendRequest({ url: '/quota', params }),
@@ -44,14 +45,19 @@ export function createApi({ sendRequest, downloadFile }) {
     listCardIds: () => sendRequest({ url: '/cards/ids' }),
 
     /** @returns {Promise<Schemas['CardPage']>} */
-    listCards: cardIds =>
-      sendRequest({ url: '/cards', params: { ids: cardIds.join(',') } }),
+    listCards: (cardIds, userId) =>
+      sendRequest({
+        url: '/cards',
+        params: { ids: cardIds.join(',') },
+        userId,
+      }),
 
-    /** @type {(data: Schemas['CardUpload']) => Promise<Schemas['SyncedCard']>} */
-    uploadCard: data => sendRequest({ method: 'POST', url: '/cards', data }),
+    /** @type {(data: Schemas['CardUpload'], userId: string) => Promise<Schemas['SyncedCard']>} */
+    uploadCard: (data, userId) =>
+      sendRequest({ method: 'POST', url: '/cards', data, userId }),
 
-    deleteCard: cardId =>
-      sendParentRequest({ method: 'DELETE', url: `/cards/${cardId}` }),
+    deleteCard: (cardId, userId) =>
+      sendParentRequest({ method: 'DELETE', url: `/cards/${cardId}`, userId }),
 
     /** @returns {Promise<Schemas['Account']>} */
     submitReceipt: data =>

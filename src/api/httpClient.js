@@ -14,11 +14,16 @@ function convertAxiosError(error) {
   return new AppError(code, message);
 }
 
+function createHeaders(token) {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
 /** Every request of the app passes through the returned functions. */
 export function createHttpClient({
   baseUrl,
   fileStorage,
   hasConsent,
+  getUserId,
   getSessionToken,
   onSessionExpired,
 }) {
@@ -28,22 +33,22 @@ export function createHttpClient({
     error => Promise.reject(convertAxiosError(error)),
   );
 
-  async function runGuardedRequest(
-    performRequest,
-    { requiresConsent = true, token: explicitToken } = {},
-  ) {
-    if (requiresConsent && !hasConsent()) {
-      throw new AppError('consent_required', 'consentGivenAt is null');
+  function assertCurrentUser(userId) {
+    if (userId !== getUserId()) {
+      throw new AppError('account_changed', 'userId is no longer signed in');
     }
-    const usesSession = explicitToken === undefined;
-    const token = usesSession ? getSessionToken() : explicitToken;
+  }
+
+  /** Keeps one account's request and response from being treated as another's. */
+  async function runSessionRequest(performRequest, userId = getUserId()) {
+    assertCurrentUser(userId);
+    const token = getSessionToken();
+    if (userId !== null && token === null) {
+      throw new AppError('invalid_token', 'The session token has expired');
+    }
     try {
-      const headers = token ? { Authorization: `Bearer ${token}` } : {};
-      const result = await performRequest(headers);
-      // Otherwise one account's response would be stored as another's.
-      if (usesSession && token !== getSessionToken()) {
-        throw new AppError('session_changed', 'The session token changed');
-      }
+      const result = await performRequest(createHeaders(token));
+      assertCurrentUser(userId);
       return result;
     } catch (error) {
       if (error.code === 'invalid_token' && token === getSessionToken()) {
@@ -53,24 +58,41 @@ export function createHttpClient({
     }
   }
 
-  function sendRequest({ requiresConsent, token, ...config }) {
+  /**
+   * `userId` is the account that the request is for, or null for a guest.
+   * `token`, which can be null, is sent in place of the session's.
+   */
+  async function runGuardedRequest(
+    performRequest,
+    { requiresConsent = true, userId, token } = {},
+  ) {
+    if (requiresConsent && !hasConsent()) {
+      throw new AppError('consent_required', 'consentGivenAt is null');
+    }
+    return token === undefined
+      ? runSessionRequest(performRequest, userId)
+      : performRequest(createHeaders(token));
+  }
+
+  // The axios timeout option is only an idle timeout on iOS, and Android
+  // reports it as a network error.
+  async function requestWithTimeout(config) {
+    const controller = new AbortController();
+    const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      return await axiosInstance.request({
+        ...config,
+        signal: controller.signal,
+      });
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  }
+
+  function sendRequest({ requiresConsent, userId, token, ...config }) {
     return runGuardedRequest(
-      async headers => {
-        // The axios timeout option is only an idle timeout on iOS, and Android
-        // reports it as a network error.
-        const controller = new AbortController();
-        const { signal } = controller;
-        const timeoutId = setTimeout(
-          () => controller.abort(),
-          REQUEST_TIMEOUT_MS,
-        );
-        try {
-          return await axiosInstance.request({ ...config, headers, signal });
-        } finally {
-          clearTimeout(timeoutId);
-        }
-      },
-      { requiresConsent, token },
+      headers => requestWithTimeout({ ...config, headers }),
+      { requiresConsent, userId, token },
     );
   }
 

@@ -10,6 +10,7 @@ function createTestApi(overrides) {
     baseUrl: 'https://api.example',
     fileStorage: { downloadFile: jest.fn(async () => ({ statusCode: 401 })) },
     hasConsent: () => true,
+    getUserId: jest.fn(() => 'user-1'),
     getSessionToken: jest.fn(() => 'token-1'),
     onSessionExpired: jest.fn(),
     ...overrides,
@@ -91,15 +92,39 @@ it('expires the session when a download is unauthorized', async () => {
 });
 
 it('discards a response that arrives after the account changed', async () => {
-  const { api, getSessionToken } = createTestApi();
+  const { api, getUserId } = createTestApi();
   mockServer.onAny().reply(() => {
-    getSessionToken.mockReturnValue('token-2');
+    getUserId.mockReturnValue('user-2');
     return [200, {}];
   });
 
   await expect(api.getAccount()).rejects.toMatchObject({
-    code: 'session_changed',
+    code: 'account_changed',
   });
+});
+
+it.each(['askQuestion', 'listCards', 'uploadCard', 'deleteCard'])(
+  "sends no %s request with another account's token",
+  async operation => {
+    const { api } = createTestApi();
+
+    await expect(api[operation]([], 'user-2')).rejects.toMatchObject({
+      code: 'account_changed',
+    });
+    expect(mockServer.history).toHaveLength(0);
+  },
+);
+
+it('keeps a new session when the previous token is refused', async () => {
+  const { api, getSessionToken, onSessionExpired } = createTestApi();
+  mockServer.onAny().reply(() => {
+    getSessionToken.mockReturnValue('token-2');
+    return [401, { error: { code: 'invalid_token', message: 'Revoked' } }];
+  });
+
+  await expect(api.getAccount()).rejects.toThrow('Revoked');
+
+  expect(onSessionExpired).not.toHaveBeenCalled();
 });
 
 it('accepts a sign-in during which the previous token expired', async () => {

@@ -5,6 +5,7 @@ import { createApi } from '../api/endpoints';
 import { createHttpClient } from '../api/httpClient';
 import { STORAGE_VERSION } from '../storage/migrations';
 import { readSettings, SETTINGS_KEY } from '../storage/settings';
+import { selectUserId } from './account/accountSlice';
 import { selectSessionToken, sessionExpired } from './account/sessionSlice';
 import { settingsWriteFailed } from './device/deviceSlice';
 import { loadDeviceData } from './device/launchThunks';
@@ -22,6 +23,7 @@ export async function openStore({ services, apiBaseUrl }) {
     baseUrl: apiBaseUrl,
     fileStorage: services.fileStorage,
     hasConsent: () => selectHasConsent(store.getState()),
+    getUserId: () => selectUserId(store.getState()),
     getSessionToken: () => selectSessionToken(store.getState()),
     onSessionExpired: () => store.dispatch(sessionExpired()),
   });

@@ -6,6 +6,5 @@ export default async function startIntegrationServer() {
   globalThis.devServer = devServer;
   process.env.API_BASE_URL = devServer.apiBaseUrl;
   process.env.FAKE_AI_URL = devServer.fakeAiUrl;
-  process.env.MAIL_INBOX_URL = devServer.mailInboxUrl;
   process.env.DATABASE_URL = devServer.databaseUrl;
 }

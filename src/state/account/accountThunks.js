@@ -4,23 +4,18 @@ import { selectLanguage } from '../profile/profileSlice';
 import { saveRecords } from '../records/recordThunks';
 import {
   accountReceived,
+  selectAccount,
   selectUserId,
   signedIn,
   signedOut,
 } from './accountSlice';
-import { selectSessionToken } from './sessionSlice';
+import { queueTokenRevocation } from './revocationThunks';
 
 export function saveSession({ token, account }) {
   return async (dispatch, getState, { secureStorage }) => {
     await writeSession(secureStorage, { userId: account.userId, token });
     dispatch(signedIn({ token, account }));
   };
-}
-
-/** Never rejects: the device has discarded `token`, so it expires unused. */
-export function revokeToken(token) {
-  return (dispatch, getState, { api }) =>
-    Promise.allSettled([api.signOut(token)]);
 }
 
 export function signUp(credentials) {
@@ -35,12 +30,9 @@ export function signIn(credentials) {
 
 export function signOut() {
   return async (dispatch, getState, { secureStorage }) => {
-    const token = selectSessionToken(getState());
+    await dispatch(queueTokenRevocation());
     await removeSession(secureStorage);
     dispatch(signedOut());
-    if (token !== null) {
-      dispatch(revokeToken(token));
-    }
   };
 }
 
@@ -62,7 +54,12 @@ export function deleteAccount({ password }) {
 
 export function refreshAccount() {
   return async (dispatch, getState, { api }) => {
-    dispatch(accountReceived(await api.getAccount()));
+    const previousAccount = selectAccount(getState());
+    const account = await api.getAccount();
+    // A purchase that finished meanwhile is newer than this response.
+    if (selectAccount(getState()) === previousAccount) {
+      dispatch(accountReceived(account));
+    }
   };
 }
 

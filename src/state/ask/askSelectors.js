@@ -1,9 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 import catalog from '../../api/generated/catalog.json';
-import {
-  getQuestionLengthErrorCode,
-  parseQuestionText,
-} from '../../utils/questionText';
 import { selectIsSessionExpired } from '../account/sessionSlice';
 import { selectIsOnline } from '../device/deviceSlice';
 import {
@@ -13,6 +9,7 @@ import {
 } from '../profile/profileSlice';
 import { selectRemainingQuestionCount } from '../quota/quotaSlice';
 import { selectAsk } from './askSlice';
+import { getQuestionLengthErrorCode, parseQuestionText } from './questionText';
 
 /** Ignores the quota, which the first attempt can have used for this card. */
 export function selectResendBlocker(state) {
@@ -40,9 +37,10 @@ export function selectAskMessageCode(state, now) {
   );
 }
 
+// The input is the slice, because createSelector caches string inputs forever.
 export const selectDraftCharacterCount = createSelector(
-  [state => selectAsk(state).draftText, selectProfile],
-  (draftText, profile) => parseQuestionText(draftText, profile).characterCount,
+  [selectAsk, selectProfile],
+  (ask, profile) => parseQuestionText(ask.draftText, profile).characterCount,
 );
 
 export function selectDraftErrorCode(state) {

@@ -1,8 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { quotaReceived } from '../quota/quotaSlice';
 
 const initialState = {
   draftText: '',
   isGeneratingCard: false,
+  sentQuestionId: null,
   sentText: '',
   cardId: null,
   errorCode: null,
@@ -16,9 +18,10 @@ export const askSlice = createSlice({
       ask.draftText = draftText;
       ask.errorCode = null;
     },
-    generationStarted(ask, { payload: sentText }) {
+    generationStarted(ask, { payload: question }) {
       ask.isGeneratingCard = true;
-      ask.sentText = sentText;
+      ask.sentQuestionId = question.id;
+      ask.sentText = question.text;
       ask.cardId = null;
       ask.errorCode = null;
     },
@@ -37,6 +40,12 @@ export const askSlice = createSlice({
       ask.errorCode = null;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(quotaReceived, (ask, { payload: { remaining } }) => {
+      if (ask.errorCode === 'limit' && remaining !== 0) {
+        ask.errorCode = null;
+      }
+    }),
   selectors: { selectAsk: ask => ask },
 });
 

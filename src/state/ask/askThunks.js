@@ -1,29 +1,39 @@
 import { v4 as createUuid } from 'uuid';
 import { getCurrentTimestamp } from '../../utils/dates';
-import {
-  getQuestionLengthErrorCode,
-  parseQuestionText,
-} from '../../utils/questionText';
 import { selectUserId } from '../account/accountSlice';
 import { selectProfile } from '../profile/profileSlice';
-import { selectQuestionsNewestFirst } from '../questions/questionsSlice';
+import {
+  selectQuestionById,
+  selectQuestionsNewestFirst,
+} from '../questions/questionsSlice';
 import { selectAskBlocker, selectResendBlocker } from './askSelectors';
 import { askFailed, selectAsk } from './askSlice';
+import { getQuestionLengthErrorCode, parseQuestionText } from './questionText';
 import { sendQuestion } from './sendQuestion';
 
-function isRetry(state, previous, question) {
-  const isSameRequest =
-    previous?.text === question.text &&
-    previous.ownerId === question.ownerId &&
-    previous.ageAtAsk === question.ageAtAsk &&
-    previous.language === question.language;
-  if (!isSameRequest || previous.errorCode === 'card_deleted') {
-    return false;
-  }
+function isSameRequest(first, second) {
+  return (
+    first.text === second.text &&
+    first.ownerId === second.ownerId &&
+    first.ageAtAsk === second.ageAtAsk &&
+    first.language === second.language
+  );
+}
+
+function selectCanRetry(state, { id, status, errorCode }) {
   // After a lost response, sync can deliver the card before the child retries.
-  const isUnseenAnswer =
-    previous.status === 'done' && selectAsk(state).sentText === question.text;
-  return ['pending', 'failed'].includes(previous.status) || isUnseenAnswer;
+  if (status === 'done') {
+    return id === selectAsk(state).sentQuestionId;
+  }
+  return ['pending', 'failed'].includes(status) && errorCode !== 'card_deleted';
+}
+
+/** The server may have answered, and counted, the attempt that this returns. */
+function selectPreviousAttempt(state, question) {
+  return selectQuestionsNewestFirst(state).find(
+    previous =>
+      isSameRequest(previous, question) && selectCanRetry(state, previous),
+  );
 }
 
 /** The result arrives in the ask slice, as cardId or errorCode. */
@@ -50,17 +60,18 @@ export function askQuestion(typedText) {
       language: profile.language,
       errorCode: null,
     };
-    const [previous] = selectQuestionsNewestFirst(state);
-    const isResend = isRetry(state, previous, question);
-    const blocker = isResend
+    const previous = selectPreviousAttempt(state, question);
+    const blocker = previous
       ? selectResendBlocker(state)
       : selectAskBlocker(state, Date.now());
     const errorCode = blocker ?? getQuestionLengthErrorCode(characterCount);
 
     if (errorCode) {
       dispatch(askFailed(errorCode));
+    } else if (previous) {
+      await dispatch(sendQuestion({ ...previous, askedAt: question.askedAt }));
     } else {
-      await dispatch(sendQuestion(isResend ? previous : question));
+      await dispatch(sendQuestion(question));
     }
   };
 }
@@ -78,11 +89,12 @@ export function resendPendingQuestions() {
     for (const question of pendingQuestions) {
       const state = getState();
       const canResend =
+        selectQuestionById(state, question.id).status === 'pending' &&
         question.ownerId === selectUserId(state) &&
         !selectAsk(state).isGeneratingCard &&
         selectResendBlocker(state) === null;
       if (canResend) {
-        await dispatch(sendQuestion(question));
+        await dispatch(sendQuestion(question, { isAutomatic: true }));
       }
     }
   };

@@ -4,9 +4,9 @@ import { recordEvent } from '../analytics/analyticsThunks';
 import { selectCardById } from '../cards/cardsSlice';
 import { saveServerCards } from '../cards/cardThunks';
 import { selectProfile } from '../profile/profileSlice';
+import { selectRedactedQuestion } from '../questions/questionRedaction';
 import { selectQuestionById } from '../questions/questionsSlice';
 import { quotaReceived } from '../quota/quotaSlice';
-import { createSyncedQuestion } from '../records/recordFactories';
 import { saveRecords } from '../records/recordThunks';
 import {
   askFailed,
@@ -14,6 +14,14 @@ import {
   generationStarted,
   questionRejected,
 } from './askSlice';
+
+// After these failures, the server may still hold an earlier attempt's card.
+const INCONCLUSIVE_ERROR_CODES = [
+  'unreachable',
+  'timeout',
+  'service_unavailable',
+  'request_in_progress',
+];
 
 // Sync can answer, and a parent can delete, a question that is in flight.
 function saveQuestionStatus(question, status, errorCode = null) {
@@ -27,14 +35,15 @@ function saveQuestionStatus(question, status, errorCode = null) {
 function requestAnswer(question) {
   return async (dispatch, getState, { api }) => {
     const localDate = getLocalDate(Date.now());
-    const answer = await api.askQuestion({
+    const request = {
       questionId: question.id,
-      question: question.redactedText,
+      question: selectRedactedQuestion(getState(), question).text,
       age: question.ageAtAsk,
       language: question.language,
       installId: selectProfile(getState()).installId,
       localDate,
-    });
+    };
+    const answer = await api.askQuestion(request, question.ownerId);
     dispatch(quotaReceived({ localDate, remaining: answer.remaining }));
     if (answer.status === 'limit') {
       throw new AppError('limit', `No quota remains for ${localDate}`);
@@ -48,7 +57,7 @@ function handleCard(question, card) {
     const syncedCard = {
       ...card,
       createdAt: getCurrentTimestamp(),
-      question: createSyncedQuestion(question),
+      question: selectRedactedQuestion(getState(), question),
     };
     await dispatch(saveServerCards([syncedCard], question.ownerId));
     dispatch(recordEvent('card_created'));
@@ -69,12 +78,17 @@ function handleRejection(question, reason = 'unsafe') {
   };
 }
 
-function handleFailure(question, errorCode) {
+function handleFailure(question, errorCode, isAutomatic) {
   return async dispatch => {
-    // After a failed write the question stays pending and is resent at launch.
-    await Promise.allSettled([
-      dispatch(saveQuestionStatus(question, 'failed', errorCode)),
-    ]);
+    // Nobody presses Retry for an automatic resend, so it has to happen again.
+    const staysPending =
+      isAutomatic && INCONCLUSIVE_ERROR_CODES.includes(errorCode);
+    if (!staysPending) {
+      // A failed write also leaves the question pending.
+      await Promise.allSettled([
+        dispatch(saveQuestionStatus(question, 'failed', errorCode)),
+      ]);
+    }
     dispatch(
       recordEvent(errorCode === 'limit' ? 'limit_reached' : 'question_failed'),
     );
@@ -83,9 +97,9 @@ function handleFailure(question, errorCode) {
 }
 
 /** Stores the question first, so that a killed app can resend the same id. */
-export function sendQuestion(question) {
+export function sendQuestion(question, { isAutomatic = false } = {}) {
   return async dispatch => {
-    dispatch(generationStarted(question.text));
+    dispatch(generationStarted(question));
     try {
       await dispatch(saveQuestionStatus(question, 'pending'));
       const answer = await dispatch(requestAnswer(question));
@@ -95,7 +109,7 @@ export function sendQuestion(question) {
         await dispatch(handleCard(question, answer.card));
       }
     } catch (error) {
-      await dispatch(handleFailure(question, getErrorCode(error)));
+      await dispatch(handleFailure(question, getErrorCode(error), isAutomatic));
     }
   };
 }

@@ -1,3 +1,4 @@
+import { parseMediaIds } from '../../utils/cardMedia';
 import { selectQuestionById } from '../questions/questionsSlice';
 import {
   createAnsweredQuestion,
@@ -26,7 +27,10 @@ export function updateCard(cardId, changes) {
   return updateCards({ [cardId]: changes });
 }
 
-/** A card that answers a deleted question is queued for deletion instead. */
+/**
+ * Saves cards that the server holds for ownerId. A card that answers a deleted
+ * question is queued for deletion instead.
+ */
 export function saveServerCards(syncedCards, ownerId) {
   return saveRecords(state => {
     const cards = [];
@@ -37,12 +41,15 @@ export function saveServerCards(syncedCards, ownerId) {
         ...syncedCard.question,
         redactedText: syncedCard.question.text,
       };
+      const storedCard = selectCardById(state, syncedCard.id);
       if (question.status === 'deleted') {
         questions.push(createTombstone(question, syncedCard.id, ownerId));
-      } else if (!selectCardById(state, syncedCard.id)) {
+      } else if (!storedCard) {
         const card = createCardRecord(syncedCard, ownerId);
         cards.push(card);
         questions.push(createAnsweredQuestion(card, question));
+      } else if (storedCard.ownerId !== ownerId) {
+        cards.push({ ...storedCard, ownerId, ...parseMediaIds(syncedCard) });
       }
     }
     return { cards, questions };

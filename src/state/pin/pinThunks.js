@@ -3,7 +3,8 @@ import { verifyPin, writePin } from '../../storage/credentials';
 import { AppError } from '../../utils/appError';
 import { waitForDelay } from '../../utils/timers';
 import { selectUserId } from '../account/accountSlice';
-import { revokeToken, saveSession } from '../account/accountThunks';
+import { saveSession } from '../account/accountThunks';
+import { queueTokenRevocation } from '../account/revocationThunks';
 import {
   lockoutEnded,
   lockoutStarted,
@@ -48,9 +49,11 @@ export function unlockWithAccount(credentials) {
   return async (dispatch, getState, { api }) => {
     const session = await api.signIn(credentials);
     if (session.account.userId !== selectUserId(getState())) {
-      dispatch(revokeToken(session.token));
+      // The token was never stored, so a failed revocation is harmless.
+      await Promise.allSettled([api.signOut(session.token)]);
       throw new AppError('wrong_account', "userId is not this device's userId");
     }
+    await dispatch(queueTokenRevocation());
     await dispatch(saveSession(session));
     dispatch(parentAreaUnlocked());
   };

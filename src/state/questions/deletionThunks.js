@@ -20,7 +20,7 @@ export function eraseCardData(cardIds) {
 }
 
 // The upload of an ownerless card can already have reached the account.
-function selectCardHolderId(state, cardId) {
+function selectDeletionOwnerId(state, cardId) {
   return selectCardById(state, cardId)?.ownerId ?? selectUserId(state);
 }
 
@@ -34,7 +34,7 @@ export function deleteQuestionsOnDevice(questionIds, { isDeletedOnServer }) {
           .map(question => {
             const ownerId = isDeletedOnServer
               ? null
-              : selectCardHolderId(state, question.cardId);
+              : selectDeletionOwnerId(state, question.cardId);
             return createTombstone(question, question.cardId, ownerId);
           }),
       })),
@@ -51,7 +51,7 @@ export function sendQueuedDeletions() {
       question => question.pendingDeletionOwnerId === userId,
     );
     for (const tombstone of tombstones) {
-      await api.deleteCard(tombstone.cardId);
+      await api.deleteCard(tombstone.cardId, userId);
       await dispatch(
         saveRecords(() => ({
           questions: [{ ...tombstone, pendingDeletionOwnerId: null }],

@@ -6,6 +6,7 @@ import { selectCardById, selectCardsById } from '../cards/cardsSlice';
 import { selectLanguage } from '../profile/profileSlice';
 import { syncWithServer } from '../sync/syncThunks';
 import { deleteQuestionsOnDevice } from './deletionThunks';
+import { selectRedactedQuestion } from './questionRedaction';
 import { selectQuestionById, selectUndeletedQuestions } from './questionsSlice';
 
 /** Resolves once the device has deleted them; the server follows by sync. */
@@ -21,12 +22,15 @@ export function deleteQuestions(questionIds) {
 export function reportCard(cardId, reason) {
   return async (dispatch, getState, { api, fileStorage }) => {
     const card = selectCardById(getState(), cardId);
-    const question = selectQuestionById(getState(), card.questionId);
+    const question = selectRedactedQuestion(
+      getState(),
+      selectQuestionById(getState(), card.questionId),
+    );
     const { title, body, terms, quiz } = card;
     const imageBase64 = await readMediaBase64(fileStorage, card.imageFileName);
     await api.reportCard({
       reason,
-      question: question.redactedText,
+      question: question.text,
       age: question.ageAtAsk,
       language: question.language,
       card: { title, body, terms, quiz, imageBase64 },

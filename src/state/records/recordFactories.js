@@ -46,8 +46,3 @@ export function createTombstone({ id, askedAt }, cardId, ownerId) {
     pendingDeletionOwnerId: cardId === null ? null : ownerId,
   };
 }
-
-export function createSyncedQuestion(question) {
-  const { id, redactedText, askedAt, ageAtAsk, language } = question;
-  return { id, text: redactedText, askedAt, ageAtAsk, language };
-}

@@ -1,20 +1,21 @@
 import { readMediaBase64 } from '../../storage/cardFiles';
 import { AppError } from '../../utils/appError';
 import { splitIntoBatches } from '../../utils/arrays';
-import { parseMediaIds } from '../../utils/cardMedia';
 import { selectUserId } from '../account/accountSlice';
 import { selectCardById, selectCardsNewestFirst } from '../cards/cardsSlice';
 import { saveServerCards, updateCard } from '../cards/cardThunks';
 import { deleteQuestionsOnDevice } from '../questions/deletionThunks';
+import { selectRedactedQuestion } from '../questions/questionRedaction';
 import {
   selectQuestionById,
   selectUndeletedQuestions,
 } from '../questions/questionsSlice';
-import { createSyncedQuestion } from '../records/recordFactories';
 
 const CARDS_PER_REQUEST = 100;
+// The ownerId of a card whose earlier upload reached another account. That
+// account's next sync on this device replaces it.
+const UNKNOWN_OWNER_ID = 'unknown';
 const UPLOAD_REFUSAL_CODES = [
-  'card_conflict',
   'invalid_media',
   'invalid_request',
   'body_too_large',
@@ -32,13 +33,14 @@ function applyServerDeletions(deletedCardIds) {
   };
 }
 
+/** Includes a card that the device has under another ownerId. */
 function downloadMissingCards(serverCardIds, userId) {
   return async (dispatch, getState, { api }) => {
     const missingCardIds = serverCardIds.filter(
-      cardId => !selectCardById(getState(), cardId),
+      cardId => selectCardById(getState(), cardId)?.ownerId !== userId,
     );
     for (const batch of splitIntoBatches(missingCardIds, CARDS_PER_REQUEST)) {
-      const { cards } = await api.listCards(batch);
+      const { cards } = await api.listCards(batch, userId);
       await dispatch(saveServerCards(cards, userId));
     }
   };
@@ -51,22 +53,20 @@ function uploadCard(cardId, userId) {
       return;
     }
     const { id, title, body, terms, quiz, createdAt, questionId } = card;
-    const syncedCard = await api.uploadCard({
+    const question = selectQuestionById(getState(), questionId);
+    const upload = {
       id,
       title,
       body,
       terms,
       quiz,
       createdAt,
-      question: createSyncedQuestion(
-        selectQuestionById(getState(), questionId),
-      ),
+      question: selectRedactedQuestion(getState(), question),
       imageBase64: await readMediaBase64(fileStorage, card.imageFileName),
       audioBase64: await readMediaBase64(fileStorage, card.audioFileName),
-    });
-    await dispatch(
-      updateCard(cardId, { ownerId: userId, ...parseMediaIds(syncedCard) }),
-    );
+    };
+    const syncedCard = await api.uploadCard(upload, userId);
+    await dispatch(saveServerCards([syncedCard], userId));
   };
 }
 
@@ -84,6 +84,8 @@ function uploadOwnerlessCards(userId) {
       } catch (error) {
         if (error.code === 'card_deleted') {
           await dispatch(applyServerDeletions([cardId]));
+        } else if (error.code === 'card_conflict') {
+          await dispatch(updateCard(cardId, { ownerId: UNKNOWN_OWNER_ID }));
         } else if (UPLOAD_REFUSAL_CODES.includes(error.code)) {
           refusalCount += 1;
         } else {

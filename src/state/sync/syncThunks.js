@@ -1,4 +1,5 @@
 import { refreshAccount } from '../account/accountThunks';
+import { sendQueuedRevocation } from '../account/revocationThunks';
 import {
   selectHasSession,
   selectIsSessionExpired,
@@ -28,24 +29,36 @@ const SYNC_STEPS = [
   { createThunk: syncCards, selectCanRun: selectCanSyncAccount },
   // syncCards queues a deletion for each card that answers a deleted question.
   { createThunk: sendQueuedDeletions, selectCanRun: selectHasSession },
-  { createThunk: sendAnalytics, selectCanRun: selectHasConsent },
 ];
 
-/** Never rejects: a failed step sets the status, and the next sync repeats it. */
+function runSyncSteps() {
+  return async (dispatch, getState) => {
+    dispatch(syncStarted());
+    let hasFailed = false;
+    for (const { createThunk, selectCanRun } of SYNC_STEPS) {
+      try {
+        if (selectIsOnline(getState()) && selectCanRun(getState())) {
+          await dispatch(createThunk());
+        }
+      } catch {
+        hasFailed = true;
+      }
+    }
+    dispatch(hasFailed ? syncFailed() : syncSucceeded());
+  };
+}
+
+/** Never rejects: the next sync repeats whatever failed. */
 export function syncWithServer() {
   return (dispatch, getState, { enqueueSync }) =>
     enqueueSync(async () => {
-      dispatch(syncStarted());
-      let hasFailed = false;
-      for (const { createThunk, selectCanRun } of SYNC_STEPS) {
-        try {
-          if (selectIsOnline(getState()) && selectCanRun(getState())) {
-            await dispatch(createThunk());
-          }
-        } catch {
-          hasFailed = true;
-        }
+      await dispatch(runSyncSteps());
+      if (selectIsOnline(getState())) {
+        // Neither affects the status, which parents read as that of the backup.
+        await Promise.allSettled([
+          dispatch(sendQueuedRevocation()),
+          dispatch(sendAnalytics()),
+        ]);
       }
-      dispatch(hasFailed ? syncFailed() : syncSucceeded());
     });
 }

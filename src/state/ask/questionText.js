@@ -1,10 +1,10 @@
-import { MAX_QUESTION_LENGTH } from '../config/limits';
-import { redactChildName } from './redactChildName';
-import { countCodePoints, normalizeText } from './text';
+import { MAX_QUESTION_LENGTH } from '../../config/limits';
+import { countCodePoints, normalizeText } from '../../utils/text';
+import { redactQuestionText } from '../questions/questionRedaction';
 
 export function parseQuestionText(typedText, { childName, language }) {
   const text = normalizeText(typedText);
-  const redactedText = redactChildName(text, childName, language);
+  const redactedText = redactQuestionText(text, childName, language);
   // The server counts redactedText, which can be the longer of the two.
   const characterCount = Math.max(
     countCodePoints(text),

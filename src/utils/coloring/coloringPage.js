@@ -1,5 +1,5 @@
-import { ImageFormat, Skia } from '@shopify/react-native-skia';
-import { getInkColorMatrix } from './lineArt';
+import { ImageFormat } from '@shopify/react-native-skia';
+import { createInkPaint } from './lineArt';
 import { PAGE_SIZE } from './paper';
 import { createPaintLayer } from './paintLayer';
 import { createRegionIndex } from './regionIndex';
@@ -24,8 +24,7 @@ export function disposeColoringPage(page) {
 /** Returns the drawing with the lines over it, as a base64 JPEG. */
 export function encodeRenderedPage(page, drawing) {
   const paintImages = page.paintLayer.renderDrawing(drawing);
-  const inkPaint = Skia.Paint();
-  inkPaint.setColorFilter(Skia.ColorFilter.MakeMatrix(getInkColorMatrix(1)));
+  const inkPaint = createInkPaint(1);
   const image = renderPageImage(PAGE_SIZE, canvas => {
     paintImages.forEach(paintImage => drawPageImage(canvas, paintImage));
     drawPageImage(canvas, page.lineArtImage, inkPaint);

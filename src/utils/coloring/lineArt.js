@@ -46,19 +46,23 @@ export function createBlankLineArtImage() {
   return createInkMapImage(createInkMap());
 }
 
-/** `pictureImage` has the page's size. */
-export function createLineArtImage(pictureImage) {
+export function readAnalysisPixels(pictureImage) {
   const analysisImage = blurImage(
     pictureImage,
     ANALYSIS_SIZE,
     PICTURE_BLUR_SIGMA,
   );
+  const analysisPixels = readRgbaPixels(analysisImage);
+  analysisImage.dispose();
+  return analysisPixels;
+}
+
+/** `pictureImage` has the page's size. */
+export function createLineArtImage(pictureImage) {
   const inkMap = traceLines(
     readRgbaPixels(pictureImage),
-    readRgbaPixels(analysisImage),
+    readAnalysisPixels(pictureImage),
   );
-  analysisImage.dispose();
-
   const inkMapImage = createInkMapImage(inkMap);
   const lineArtImage = blurImage(inkMapImage, PAGE_SIZE, LINE_BLUR_SIGMA);
   inkMapImage.dispose();
@@ -76,4 +80,13 @@ export function getInkColorMatrix(pixelsPerPageUnit) {
     [0, 0, 0, 0, INK_COLOR.blue / 255],
     [0, 0, 0, gain, bias],
   ].flat();
+}
+
+/** Returns the paint that draws a line art image as ink. The caller disposes it. */
+export function createInkPaint(pixelsPerPageUnit) {
+  const paint = Skia.Paint();
+  paint.setColorFilter(
+    Skia.ColorFilter.MakeMatrix(getInkColorMatrix(pixelsPerPageUnit)),
+  );
+  return paint;
 }

@@ -1,11 +1,17 @@
-import { createBlankLineArtImage, createLineArtImage } from './lineArt';
+import { Skia } from '@shopify/react-native-skia';
+import {
+  createBlankLineArtImage,
+  createInkPaint,
+  createLineArtImage,
+} from './lineArt';
 import {
   createRegionIndex,
   findNearestRegion,
   getRegionArea,
+  getRegionPathData,
   listRegions,
 } from './regionIndex';
-import { readRgbaPixels } from './surfaces';
+import { drawPageImage, readRgbaPixels, renderPageImage } from './surfaces';
 import { createPictureImage } from './testDoubles/pictures';
 
 const PAGE_AREA = 1024 * 1024;
@@ -85,6 +91,41 @@ it('keeps a busy picture under 15% ink', () => {
 
   expect(inkShare).toBeGreaterThan(0.1);
   expect(inkShare).toBeLessThan(0.15);
+});
+
+it('shows no paint beyond its thinnest line at 4× zoom', () => {
+  const rings = Array.from({ length: 10 }, (_, index) => ({
+    radius: 100 + 40 * index,
+    color: '#232347',
+    outlineWidth: 6,
+  }));
+  const cheek = { radius: 40, color: '#FF8F7A' };
+  const lineArtImage = createLineArtImage(
+    createPictureImage('#FFD5B0', [...rings, cheek]),
+  );
+  const regionIndex = createRegionIndex(readRgbaPixels(lineArtImage));
+  const face = findNearestRegion(regionIndex, { x: 580, y: 512 });
+  const fillPaint = Skia.Paint();
+  fillPaint.setColor(Skia.Color('red'));
+
+  const pixels = readRgbaPixels(
+    renderPageImage(1024, canvas => {
+      canvas.translate(-1536, -1536);
+      canvas.scale(4, 4);
+      canvas.drawPath(
+        Skia.Path.MakeFromSVGString(getRegionPathData(face)),
+        fillPaint,
+      );
+      drawPageImage(canvas, lineArtImage, createInkPaint(4));
+    }),
+  );
+
+  const cheekRedValues = pixels.filter(
+    (_, offset) =>
+      offset % 4 === 0 &&
+      Math.hypot(((offset / 4) % 1024) - 512, offset / 4096 - 512) < 160,
+  );
+  expect(cheekRedValues.filter(red => red > 60)).toHaveLength(0);
 });
 
 it('gives a blank page no ink', () => {

@@ -11,7 +11,8 @@ const MAX_INK_AREA = 0.14 * PAGE_AREA;
 
 // Lengths and areas are in page units.
 const LINE_RADIUS = 3;
-const DETAIL_LINE_RADIUS = 1.75;
+// Any thinner, and the paint under a diagonal line would show on its other side.
+const DETAIL_LINE_RADIUS = 2.25;
 const MAX_LINE_RADIUS = 5;
 const MAX_GAP_LENGTH = 14;
 const MIN_REGION_AREA = 12;

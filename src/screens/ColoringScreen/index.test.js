@@ -1,6 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Provider } from 'react-redux';
@@ -13,6 +20,7 @@ import {
   getDrawing,
   openDeviceWithCard,
 } from '../../state/coloring/testDoubles/coloringDevice';
+import { i18n } from '../../translations';
 import { ColoringScreen } from '.';
 
 const onRender = jest.fn();
@@ -32,11 +40,13 @@ async function renderScreen() {
     <GestureHandlerRootView>
       <ServicesContext value={device.services}>
         <Provider store={device.store}>
-          <NavigationContainer>
-            <Profiler id="coloring" onRender={onRender}>
-              <ColoringScreen route={{ params: { cardId: CARD_ID } }} />
-            </Profiler>
-          </NavigationContainer>
+          <I18nextProvider i18n={i18n}>
+            <NavigationContainer>
+              <Profiler id="coloring" onRender={onRender}>
+                <ColoringScreen route={{ params: { cardId: CARD_ID } }} />
+              </Profiler>
+            </NavigationContainer>
+          </I18nextProvider>
         </Provider>
       </ServicesContext>
     </GestureHandlerRootView>,
@@ -66,15 +76,10 @@ function getOperations() {
   return getDrawing(device.store).operations;
 }
 
-beforeAll(() => {
-  jest.useFakeTimers({ advanceTimers: true });
+beforeEach(() => {
+  jest.useFakeTimers();
+  return openPaidDevice();
 });
-
-afterAll(() => {
-  jest.useRealTimers();
-});
-
-beforeEach(() => openPaidDevice());
 
 it('does not render while a finger moves', async () => {
   await renderScreen();
@@ -88,6 +93,27 @@ it('does not render while a finger moves', async () => {
   expect(onRender).toHaveBeenCalledTimes(0);
   await sendTouch('onTouchesUp', 200);
   expect(getOperations()[0].pathData.match(/Q/g)).toHaveLength(20);
+});
+
+it('has 24 named colors', async () => {
+  await renderScreen();
+
+  const swatches = within(screen.getByLabelText('Colours')).getAllByRole(
+    'radio',
+    { name: /^[A-Z][a-z ]+$/ },
+  );
+
+  expect(swatches).toHaveLength(24);
+});
+
+it('stops painting when the subscription lapses while the page is open', async () => {
+  await renderScreen();
+  jest.setSystemTime(Date.parse(createPaidSession().account.proExpiresAt));
+  await screen.findByText(/Ask a grown-up/);
+
+  await tapCanvas();
+
+  expect(getOperations()).toEqual([]);
 });
 
 it('keeps a stroke that the system interrupts', async () => {

@@ -41,3 +41,29 @@ export function isRepeatedFill(operation, previousOperation, regionIndex) {
       findNearestRegion(regionIndex, previousOperation.origin)
   );
 }
+
+export function isLimitedToRegion(operation) {
+  return operation.type === 'fill' || operation.isClipped;
+}
+
+/** Omits the operations that a later clear, or a later fill of their region, paints over. */
+export function listVisibleOperations(operations, regionIndex) {
+  const lastClearIndex = operations.findLastIndex(
+    ({ type }) => type === 'clear',
+  );
+  const newestFirst = operations.slice(Math.max(lastClearIndex, 0)).reverse();
+  const filledRegions = new Set();
+  const visibleOperations = [];
+  for (const operation of newestFirst) {
+    const region = isLimitedToRegion(operation)
+      ? findNearestRegion(regionIndex, operation.origin)
+      : null;
+    if (!filledRegions.has(region)) {
+      visibleOperations.push(operation);
+    }
+    if (operation.type === 'fill') {
+      filledRegions.add(region);
+    }
+  }
+  return visibleOperations.reverse();
+}

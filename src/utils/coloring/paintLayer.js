@@ -5,6 +5,7 @@ import {
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia';
+import { isLimitedToRegion, listVisibleOperations } from './operations';
 import { PAGE_SIZE, PAPER_COLOR } from './paper';
 import { findNearestRegion, getRegionPathData } from './regionIndex';
 import { createPageSurface } from './surfaces';
@@ -14,8 +15,29 @@ const PAINT_PIXEL_SIZE = 2 * PAGE_SIZE;
 // Each change of a surface uploads it to the GPU again.
 const PERMANENT_BATCH_SIZE = 10;
 
-function drawStroke(canvas, { pathData, color, width }) {
+// The lines cover a region's border, so it needs no anti-aliasing.
+function clipToRegion(canvas, regionPath) {
+  canvas.clipPath(regionPath, ClipOp.Intersect, false);
+}
+
+function clipToBounds(canvas, path, margin) {
+  const { x, y, width, height } = path.getBounds();
+  const rect = {
+    x: x - margin,
+    y: y - margin,
+    width: width + 2 * margin,
+    height: height + 2 * margin,
+  };
+  canvas.clipRect(rect, ClipOp.Intersect, false);
+}
+
+function drawStroke(canvas, { pathData, color, width }, regionPath) {
   const path = Skia.Path.MakeFromSVGString(pathData);
+  if (regionPath) {
+    // Skia then rasterizes only the part of the region that the stroke can reach.
+    clipToBounds(canvas, path, width);
+    clipToRegion(canvas, regionPath);
+  }
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
   paint.setStyle(PaintStyle.Stroke);
@@ -25,6 +47,19 @@ function drawStroke(canvas, { pathData, color, width }) {
   canvas.drawPath(path, paint);
   path.dispose();
   paint.dispose();
+}
+
+function drawOperation(canvas, operation, regionPath) {
+  canvas.save();
+  if (operation.type === 'stroke') {
+    drawStroke(canvas, operation, regionPath);
+  } else if (operation.type === 'fill') {
+    clipToRegion(canvas, regionPath);
+    canvas.drawColor(Skia.Color(operation.color));
+  } else {
+    canvas.drawColor(Skia.Color(PAPER_COLOR));
+  }
+  canvas.restore();
 }
 
 /**
@@ -40,7 +75,8 @@ export function createPaintLayer(regionIndex) {
   let lastOperation = null;
   permanentSurface.getCanvas().clear(Skia.Color(PAPER_COLOR));
 
-  function clipToRegion(canvas, point) {
+  /** Returns the path of the region nearest to `point`. The layer disposes it. */
+  function getRegionPath(point) {
     const region = findNearestRegion(regionIndex, point);
     if (!pathsByRegion.has(region)) {
       pathsByRegion.set(
@@ -48,28 +84,17 @@ export function createPaintLayer(regionIndex) {
         Skia.Path.MakeFromSVGString(getRegionPathData(region)),
       );
     }
-    // The lines cover the region's border, so it needs no anti-aliasing.
-    canvas.clipPath(pathsByRegion.get(region), ClipOp.Intersect, false);
+    return pathsByRegion.get(region);
   }
 
   function drawOperations(surface, operations) {
     const canvas = surface.getCanvas();
-    const lastClearIndex = operations.findLastIndex(
-      ({ type }) => type === 'clear',
-    );
-    for (const operation of operations.slice(Math.max(lastClearIndex, 0))) {
-      canvas.save();
-      if (operation.type === 'fill' || operation.isClipped) {
-        clipToRegion(canvas, operation.origin);
-      }
-      if (operation.type === 'stroke') {
-        drawStroke(canvas, operation);
-      } else {
-        canvas.drawColor(
-          Skia.Color(operation.type === 'fill' ? operation.color : PAPER_COLOR),
-        );
-      }
-      canvas.restore();
+    for (const operation of listVisibleOperations(operations, regionIndex)) {
+      drawOperation(
+        canvas,
+        operation,
+        isLimitedToRegion(operation) ? getRegionPath(operation.origin) : null,
+      );
     }
   }
 
@@ -101,5 +126,5 @@ export function createPaintLayer(regionIndex) {
     recentSurface.dispose();
   }
 
-  return { renderDrawing, dispose };
+  return { getRegionPath, renderDrawing, dispose };
 }

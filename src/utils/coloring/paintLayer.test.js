@@ -88,6 +88,15 @@ it.each([
   },
 );
 
+it('keeps the round ends of a clipped stroke', () => {
+  const stroke = createStroke(100, 200, {
+    toolName: 'thickBrush',
+    isClipped: true,
+  });
+
+  expect(renderColors([stroke], [59, 240])).toEqual([RED, RED]);
+});
+
 it('erases only under the stroke', () => {
   const operations = [
     createFill(20, BLUE),

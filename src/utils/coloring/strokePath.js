@@ -1,7 +1,5 @@
 import { getDistance, getMidpoint } from './geometry';
 
-export const EMPTY_PATH_DATA = 'M0 0';
-
 // Closer points, in page units, add size to a stroke but no visible detail.
 const MIN_POINT_DISTANCE = 1.5;
 

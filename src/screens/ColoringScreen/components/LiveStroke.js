@@ -1,12 +1,11 @@
 import { Group, Path } from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
 import { PAPER_COLOR } from '../../../utils/coloring/paper';
-import {
-  EMPTY_PATH_DATA,
-  getStrokePathData,
-} from '../../../utils/coloring/strokePath';
+import { getStrokePathData } from '../../../utils/coloring/strokePath';
 
-export function LiveStroke({ operation, strokePath, clipPathData }) {
+const EMPTY_PATH_DATA = 'M0 0';
+
+export function LiveStroke({ operation, strokePath, clip }) {
   const pathData = useDerivedValue(() =>
     strokePath.get() ? getStrokePathData(strokePath.get()) : EMPTY_PATH_DATA,
   );
@@ -14,7 +13,7 @@ export function LiveStroke({ operation, strokePath, clipPathData }) {
   const width = useDerivedValue(() => operation.get()?.width ?? 1);
 
   return (
-    <Group clip={clipPathData}>
+    <Group clip={clip}>
       <Path
         path={pathData}
         color={color}

@@ -20,9 +20,9 @@ export function PageCanvas({
   isEditable,
   onOperation,
 }) {
-  const { lineArtImage, paintLayer, regionIndex } = page;
+  const { lineArtImage, paintLayer } = page;
   const liveOperation = useLiveOperation({
-    regionIndex,
+    paintLayer,
     toolSettings,
     isEditable,
     onOperation,

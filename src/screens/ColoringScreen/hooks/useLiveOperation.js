@@ -2,23 +2,18 @@ import { useCallback } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { createOperation } from '../../../utils/coloring/operations';
-import { PAGE_SIZE } from '../../../utils/coloring/paper';
+import { PAGE_RECT } from '../../../utils/coloring/paper';
 import {
-  findNearestRegion,
-  getRegionPathData,
-} from '../../../utils/coloring/regionIndex';
-import {
-  EMPTY_PATH_DATA,
   extendStrokePath,
   getStrokePathData,
   startStrokePath,
 } from '../../../utils/coloring/strokePath';
 
-const PAGE_PATH_DATA = `M0 0H${PAGE_SIZE}V${PAGE_SIZE}H0z`;
+const EMPTY_RECT = { x: 0, y: 0, width: 0, height: 0 };
 
 /** Tracks the operation under the finger on the UI thread, so that only its end reaches React. */
 export function useLiveOperation({
-  regionIndex,
+  paintLayer,
   toolSettings,
   isEditable,
   onOperation,
@@ -26,11 +21,12 @@ export function useLiveOperation({
   const isInProgress = useSharedValue(false);
   const operation = useSharedValue(null);
   const strokePath = useSharedValue(null);
-  const clipPathData = useSharedValue(PAGE_PATH_DATA);
+  // Never SVG path data, which Skia would parse again for every frame.
+  const clip = useSharedValue(PAGE_RECT);
 
   // The region index is too large to copy to the UI thread.
   function clipToRegion(point) {
-    clipPathData.set(getRegionPathData(findNearestRegion(regionIndex, point)));
+    clip.set(paintLayer.getRegionPath(point));
   }
 
   function startOperation(point, zoom) {
@@ -42,7 +38,7 @@ export function useLiveOperation({
     const { type, isClipped } = operation.get();
     isInProgress.set(true);
     strokePath.set(type === 'stroke' ? startStrokePath(point) : null);
-    clipPathData.set(isClipped ? EMPTY_PATH_DATA : PAGE_PATH_DATA);
+    clip.set(isClipped ? EMPTY_RECT : PAGE_RECT);
     if (isClipped) {
       scheduleOnRN(clipToRegion, point);
     }
@@ -87,7 +83,7 @@ export function useLiveOperation({
   }, [isInProgress, strokePath]);
 
   return {
-    strokeValues: { operation, strokePath, clipPathData },
+    strokeValues: { operation, strokePath, clip },
     startOperation,
     extendOperation,
     finishOperation,

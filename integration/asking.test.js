@@ -1,5 +1,10 @@
 import { selectAskMessageCode } from '../src/state/ask/askSelectors';
-import { askQuestion, retryQuestion } from '../src/state/ask/askThunks';
+import {
+  askQuestion,
+  resendPendingQuestions,
+  retryQuestion,
+} from '../src/state/ask/askThunks';
+import { deleteQuestions } from '../src/state/questions/historyThunks';
 import { selectQuestionsNewestFirst } from '../src/state/questions/questionsSlice';
 import { selectRemainingQuestionCount } from '../src/state/quota/quotaSlice';
 import {
@@ -25,13 +30,18 @@ async function getCounts() {
 }
 
 /** The question stays pending in storage, as after a kill before the response. */
-async function askWithoutStoringResult() {
+async function askWithoutStoringResult(text) {
   device.proxy.runBeforeResponse('POST /ask', () =>
     device.services.keyValueStorage.setMany
       .mockRejectedValueOnce(new Error('ENOSPC'))
       .mockRejectedValueOnce(new Error('ENOSPC')),
   );
-  expect((await device.askQuestion()).errorCode).toBe('storage_failed');
+  expect((await device.askQuestion(text)).errorCode).toBe('storage_failed');
+}
+
+function deleteAllQuestions() {
+  const questions = device.readState(selectQuestionsNewestFirst);
+  return device.dispatch(deleteQuestions(questions.map(({ id }) => id)));
 }
 
 beforeEach(async () => {
@@ -125,6 +135,33 @@ it('makes a second card when an answered question is repeated', async () => {
   });
 });
 
+it('makes a new card when another device has deleted the lost one', async () => {
+  const login = await device.signUp();
+  await device.askAndLoseResponse();
+  const tablet = await signInOnNewDevice(login);
+  await tablet.deleteCard(tablet.listCardIds()[0]);
+  await tablet.syncEverything();
+  expect((await device.askQuestion()).errorCode).toBe('card_deleted');
+
+  await device.dispatch(retryQuestion());
+
+  expect(device.listCardIds()).toHaveLength(1);
+});
+
+it.each(['allow', 'unsafe'])(
+  'keeps a question deleted when the verdict %s arrives afterwards',
+  async verdict => {
+    await fakeAi.setQuestionVerdict(verdict);
+    device.proxy.runBeforeResponse('POST /ask', deleteAllQuestions);
+
+    await device.askQuestion(TYPED_QUESTION);
+
+    expect(device.readState(selectQuestionsNewestFirst)).toMatchObject([
+      { status: 'deleted' },
+    ]);
+  },
+);
+
 it('makes a new question when the text changes after a failure', async () => {
   await device.askAndLoseResponse();
 
@@ -190,6 +227,17 @@ describe('after a kill', () => {
       cardCount: 1,
       remainingQuestionCount: 2,
     });
+  });
+
+  it('does not resend a question that was deleted during an earlier resend', async () => {
+    await askWithoutStoringResult();
+    await askWithoutStoringResult('Why do cats purr?');
+    device.proxy.routes.length = 0;
+    device.proxy.runBeforeResponse('POST /ask', deleteAllQuestions);
+
+    await device.dispatch(resendPendingQuestions());
+
+    expect(device.proxy.countRequests('POST /ask')).toBe(1);
   });
 
   it('completes a save that stored the card but not its question', async () => {

@@ -128,13 +128,19 @@ describe("an account's card", () => {
     expect(tablet.listCardIds()).toEqual([]);
   });
 
-  it('stays on the device after sign-out, and enters no other account', async () => {
+  it('stays on the device after sign-out', async () => {
     await phone.dispatch(signOut());
-
-    const otherLogin = await phone.signUp();
+    await phone.syncEverything();
 
     expect(phone.listCardIds()).toEqual([cardId]);
-    expect((await signInOnNewDevice(otherLogin)).listCardIds()).toEqual([]);
+  });
+
+  it('is not uploaded to another account', async () => {
+    await phone.dispatch(signOut());
+
+    await phone.signUp();
+
+    expect(phone.proxy.countRequests('POST /cards')).toBe(0);
   });
 
   it('moves to a new account after its account was deleted', async () => {

@@ -7,6 +7,7 @@ import {
   relaunchStore,
 } from '../../test/app/testStore';
 import { createFakeServices } from '../../test/fakeServices';
+import { writeSession } from '../storage/credentials';
 import { saveSession } from './account/accountThunks';
 import { selectIsSessionExpired } from './account/sessionSlice';
 import { selectCardsById } from './cards/cardsSlice';
@@ -184,6 +185,19 @@ it('treats an unreadable token as an expired session, not as a guest', async () 
   device.services.secureStorage.getItem.mockRejectedValue(
     new Error('undecryptable'),
   );
+
+  const store = await relaunchStore(device);
+
+  expect(selectIsSessionExpired(store.getState())).toBe(true);
+});
+
+it("ignores the token of another account's interrupted sign-in", async () => {
+  const device = await openTestStore();
+  await device.store.dispatch(saveSession(createSession()));
+  await writeSession(device.services.secureStorage, {
+    userId: 'user-2',
+    token: 'token-2',
+  });
 
   const store = await relaunchStore(device);
 

@@ -1,4 +1,9 @@
-import { openTestStore, PIN, relaunchStore } from '../../../test/app/testStore';
+import {
+  openOfflineStore,
+  openTestStore,
+  PIN,
+  relaunchStore,
+} from '../../../test/app/testStore';
 import { appBackgrounded, appForegrounded } from '../device/deviceSlice';
 import {
   parentAreaClosed,
@@ -90,9 +95,9 @@ it('restarts the lockout in full after a relaunch', async () => {
   ).toBe(60);
 });
 
-it('counts wrong PINs across a relaunch', async () => {
+it('counts wrong PINs across a kill', async () => {
   await enterWrongPins(store, 4);
-  const relaunchedStore = await relaunchStore(device);
+  const relaunchedStore = await openOfflineStore(device.services);
 
   await enterWrongPins(relaunchedStore, 1);
 

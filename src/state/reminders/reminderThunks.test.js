@@ -10,7 +10,7 @@ const THURSDAY_MORNING = new Date(2027, 2, 4, 9);
 let store;
 let notifications;
 
-async function dispatchAndSettle(action) {
+async function runActionListeners(action) {
   store.dispatch(action);
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 it('neither asks for permission nor schedules by default', async () => {
-  await dispatchAndSettle(appForegrounded());
+  await runActionListeners(appForegrounded());
 
   expect(notifications.requestPermission).not.toHaveBeenCalled();
   expect(notifications.scheduledNotifications).toEqual([]);
@@ -59,7 +59,7 @@ it('adds none by switching off and on after one was sent', async () => {
 it('rewrites the reminders after a language change', async () => {
   await store.dispatch(toggleReminders(true));
 
-  await dispatchAndSettle(languageChanged('de'));
+  await runActionListeners(languageChanged('de'));
 
   expect(notifications.scheduledNotifications[0]).toMatchObject({
     title: 'Möchtest du etwas wissen?',
@@ -71,7 +71,7 @@ it('turns off with a note when the permission is revoked later', async () => {
   await store.dispatch(toggleReminders(true));
   notifications.setPermission(false);
 
-  await dispatchAndSettle(appForegrounded());
+  await runActionListeners(appForegrounded());
 
   expect(selectProfile(store.getState()).remindersEnabled).toBe(false);
   expect(selectIsReminderPermissionDenied(store.getState())).toBe(true);

@@ -97,6 +97,16 @@ test('a 4-year-old gets from Kids Home to a playing card with taps only', async 
   await expect(app.getButton('card.stop')).toBeVisible();
 });
 
+test('Back in an open topic returns to the topics', async ({ app, page }) => {
+  await app.completeOnboarding({ age: 4 });
+  await app.tapButton('ask.title');
+  await page.getByRole('button', { name: 'Animals' }).tap();
+
+  await app.goBack();
+
+  await expect(page.getByRole('button', { name: 'Space' })).toBeVisible();
+});
+
 test('a double tap on Send makes one request', async ({
   app,
   device,
@@ -184,7 +194,7 @@ test('the text is readable while the picture is still being drawn', async ({
   page,
   fakeAi,
 }) => {
-  await fakeAi.setStageBehavior('image', { delayMs: 8000 });
+  await fakeAi.setStageBehavior('image', { outcome: 'hang' });
   await app.completeOnboarding();
 
   await app.sendQuestion(TYPED_QUESTION);
@@ -230,4 +240,30 @@ test('rotation keeps the typed question', async ({ app, page }) => {
   await page.setViewportSize({ width: 844, height: 390 });
 
   await expect(app.getField('ask.fieldLabel')).toHaveValue(TYPED_QUESTION);
+});
+
+test('rotation keeps the audio playing', async ({ app, page }) => {
+  await app.completeOnboarding({ age: 12 });
+  await app.askQuestion(SKY_QUESTION);
+  await app.tapButton('card.play');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect
+    .poll(async () => (await page.getByTestId('card-body').boundingBox())?.x)
+    .toBeGreaterThan(150);
+  await expect(app.getButton('card.stop')).toBeVisible();
+});
+
+test('in landscape, Play stays in view while the text scrolls', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.completeOnboarding({ age: 12 });
+  await app.askQuestion(SKY_QUESTION);
+
+  await app.getButton('quiz.title').scrollIntoViewIfNeeded();
+
+  await expect(app.getButton('card.play')).toBeInViewport({ ratio: 1 });
 });

@@ -49,6 +49,23 @@ test('an unreachable store offers a retry that loads the prices', async ({
   await expect(app.getText('$39.99 a year')).toBeVisible();
 });
 
+test('on a small phone, the quiz feedback hides no option', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.buySubscription();
+  await app.askQuestion(SKY_QUESTION);
+  await app.tapButton('quiz.title');
+  const options = page.getByTestId('quiz-option');
+
+  await options.first().tap();
+
+  await expect(app.getButton('common.next')).toBeInViewport({ ratio: 1 });
+  await expect(options.first()).toBeInViewport();
+  await expect(options.last()).toBeInViewport();
+});
+
 test('flashcard progress survives a restart', async ({ app, page }) => {
   await app.buySubscription();
   await app.askQuestion(SKY_QUESTION);

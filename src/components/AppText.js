@@ -1,9 +1,15 @@
 import { StyleSheet, Text } from 'react-native';
-import { useLayout } from '../hooks/useLayout';
-import { tabletTypography, typography, useColors } from '../theme';
+import { useTypography } from '../hooks/useTypography';
+import { useColors } from '../theme';
 
-// Headings are already large; at 200% one German word would not fit a line.
-const MAX_FONT_SCALES = { display: 1.3, title: 1.4, heading: 1.6 };
+// These are already large; at 200% one German word would not fit a line.
+const MAX_FONT_SCALES = {
+  display: 1.3,
+  word: 1.3,
+  title: 1.4,
+  heading: 1.6,
+  readingLarge: 1.7,
+};
 
 export function AppText({
   variant = 'body',
@@ -13,12 +19,12 @@ export function AppText({
   ...textProps
 }) {
   const colors = useColors();
-  const { isTablet } = useLayout();
+  const typography = useTypography();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
-        (isTablet ? tabletTypography : typography)[variant],
+        typography[variant],
         { color: colors[color] },
         isCentered && styles.centered,
         style,

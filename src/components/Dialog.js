@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidths, createStylesHook, radii, spacing } from '../theme';
@@ -46,11 +46,13 @@ export function Dialog({ title, message, actions, onClose }) {
         marginBottom: insets.bottom + spacing.lg,
       }}
     >
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
-        <AppText style={styles.message}>{message}</AppText>
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.text}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText>{message}</AppText>
+        </ScrollView>
         {actions.map(action => (
           <Button
             key={action.label}
@@ -64,20 +66,22 @@ export function Dialog({ title, message, actions, onClose }) {
           label={t('common.cancel')}
           onPress={hideDialog}
         />
-      </ScrollView>
+      </View>
     </Modal>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: contentWidths.form,
     alignSelf: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+    paddingBottom: spacing.sm,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
-  message: { marginBottom: spacing.sm },
+  text: { gap: spacing.sm, paddingBottom: spacing.sm },
 }));

@@ -2,28 +2,37 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { useLayout } from '../hooks/useLayout';
-import { contentWidths, createStylesHook, spacing, useColors } from '../theme';
+import {
+  contentWidths,
+  createStylesHook,
+  radii,
+  spacing,
+  useColors,
+} from '../theme';
 import { Mascot } from './Mascot';
 import { SkyBackground } from './SkyBackground';
 
-function Hills({ height, hasForeground }) {
+function Scenery({ hillHeight, hasForeground }) {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View aria-hidden style={[styles.hills, { height }]}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox="0 0 100 40"
-        preserveAspectRatio="none"
-      >
-        <Path d="M0 10Q20-4 48 14T100 4V40H0Z" fill={colors.hillFar} />
-        <Path d="M0 28Q50-4 100 28V40H0Z" fill={colors.hillNear} />
-        {hasForeground && (
-          <Path d="M0 39Q50 26 100 39V41H0Z" fill={colors.background} />
-        )}
-      </Svg>
-    </View>
+    <>
+      <SkyBackground hasStars />
+      <View aria-hidden style={[styles.hills, { height: hillHeight }]}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 100 40"
+          preserveAspectRatio="none"
+        >
+          <Path d="M0 10Q20-4 48 14T100 4V40H0Z" fill={colors.hillFar} />
+          <Path d="M0 28Q50-4 100 28V40H0Z" fill={colors.hillNear} />
+          {hasForeground && (
+            <Path d="M0 39Q50 26 100 39V41H0Z" fill={colors.background} />
+          )}
+        </Svg>
+      </View>
+    </>
   );
 }
 
@@ -31,9 +40,13 @@ function Hills({ height, hasForeground }) {
 export function HeroLayout({ heading, cornerAction, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height, isLandscape, isShort } = useLayout();
-  const portraitFraction = isShort ? 0.19 : 0.3;
+  const { height, isLandscape, isShort, isNarrow } = useLayout();
+  const portraitFraction = isShort || isNarrow ? 0.19 : 0.28;
   const mascotSize = height * (isLandscape ? 0.45 : portraitFraction);
+  const topPadding = insets.top + spacing.sm;
+  const scenery = (
+    <Scenery hillHeight={mascotSize * 0.5} hasForeground={!isLandscape} />
+  );
 
   return (
     <ScrollView
@@ -41,29 +54,44 @@ export function HeroLayout({ heading, cornerAction, children }) {
       style={styles.screen}
       contentContainerStyle={[styles.content, isLandscape && styles.row]}
     >
+      {isLandscape && scenery}
       <View
         style={[
-          styles.sky,
+          styles.hero,
           isLandscape && styles.half,
-          { paddingTop: insets.top + spacing.sm, paddingLeft: insets.left },
+          { paddingTop: topPadding, marginLeft: insets.left },
         ]}
       >
-        <SkyBackground hasStars />
-        <Hills height={mascotSize * 0.5} hasForeground={!isLandscape} />
-        <View style={styles.corner}>{cornerAction}</View>
+        {!isLandscape && scenery}
+        <View style={[styles.corner, isLandscape && styles.leftCorner]}>
+          {cornerAction}
+        </View>
         <View style={styles.heading}>{heading}</View>
-        <View style={[styles.mascot, { marginBottom: mascotSize * 0.14 }]}>
+        <View
+          style={{ marginBottom: mascotSize * (isLandscape ? 0.06 : 0.14) }}
+        >
           <Mascot pose="happy" size={mascotSize} />
         </View>
       </View>
       <View
         style={[
-          styles.ground,
-          isLandscape && styles.half,
-          { paddingBottom: insets.bottom, paddingRight: insets.right },
+          styles.body,
+          isLandscape && [
+            styles.half,
+            styles.sideBody,
+            { marginTop: insets.top },
+          ],
+          { marginBottom: insets.bottom, marginRight: insets.right },
         ]}
       >
-        <View style={styles.actions}>{children}</View>
+        <View
+          style={[
+            styles.actions,
+            isLandscape && !isShort && styles.largeActions,
+          ]}
+        >
+          {children}
+        </View>
       </View>
     </ScrollView>
   );
@@ -74,9 +102,10 @@ const useStyles = createStylesHook(colors => ({
   content: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   half: { flexGrow: 1, flexBasis: 0 },
-  sky: { flexGrow: 2 },
+  hero: { flexGrow: 2 },
   hills: { position: 'absolute', left: 0, right: 0, bottom: -1 },
   corner: { alignItems: 'flex-end', paddingHorizontal: spacing.md },
+  leftCorner: { alignItems: 'flex-start' },
   heading: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -84,12 +113,15 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.sm,
   },
-  mascot: { alignItems: 'center' },
-  ground: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  body: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  sideBody: { paddingVertical: spacing.sm, paddingRight: spacing.lg },
   actions: {
     width: '100%',
     maxWidth: contentWidths.form,
     gap: spacing.md,
     padding: spacing.lg,
+    borderRadius: 2 * radii.lg,
+    backgroundColor: colors.background,
   },
+  largeActions: { gap: spacing.xl, padding: spacing.xxl },
 }));

@@ -4,21 +4,25 @@ import { contentWidths, spacing } from '../theme';
 import { Mascot } from './Mascot';
 import { SpokenMessage } from './SpokenMessage';
 
-/** An empty, blocked or finished state that fills a child's screen. */
-export function MascotMessage({ pose, text, children }) {
-  const { height } = useLayout();
+/**
+ * A waiting, empty, blocked or finished state that fills a child's screen.
+ * `illustration` replaces the mascot.
+ */
+export function MascotMessage({ pose, illustration, text, children }) {
+  const { width, height, isLandscapePhone } = useLayout();
+  const mascotSize = (isLandscapePhone ? width : height) * 0.25;
   return (
-    <View style={styles.container}>
-      <View style={styles.mascot}>
-        <Mascot pose={pose} size={height * 0.25} />
+    <View style={[styles.container, isLandscapePhone && styles.row]}>
+      {illustration ?? <Mascot pose={pose} size={mascotSize} />}
+      <View style={[styles.content, isLandscapePhone && styles.sideContent]}>
+        <SpokenMessage
+          text={text}
+          variant="reading"
+          backgroundColor="surface"
+          isAnnounced
+        />
+        {children}
       </View>
-      <SpokenMessage
-        text={text}
-        variant="reading"
-        backgroundColor="surface"
-        isAnnounced
-      />
-      {children}
     </View>
   );
 }
@@ -26,11 +30,11 @@ export function MascotMessage({ pose, text, children }) {
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: contentWidths.form,
-    alignSelf: 'center',
+    alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
   },
-  mascot: { alignItems: 'center' },
+  row: { flexDirection: 'row', gap: spacing.xl },
+  content: { width: '100%', maxWidth: contentWidths.form, gap: spacing.md },
+  sideContent: { flex: 1 },
 });

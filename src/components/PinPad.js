@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { PIN_LENGTH } from '../config/limits';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLayout } from '../hooks/useLayout';
+import { useTypography } from '../hooks/useTypography';
 import { createStylesHook, radii, spacing, touchTargets } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -35,6 +36,7 @@ export function PinPad({ prompt, hint, errorText, isDisabled, onComplete }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isShort, isLandscapePhone } = useLayout();
+  const typography = useTypography();
   const [pin, setPin] = useState('');
   const areKeysDisabled = isDisabled || pin.length === PIN_LENGTH;
   const keyStyle = [
@@ -62,7 +64,8 @@ export function PinPad({ prompt, hint, errorText, isDisabled, onComplete }) {
         <AppText
           color={errorText ? 'danger' : 'textSecondary'}
           isCentered
-          style={styles.hint}
+          // Reserves two lines, so that an error does not move the keys.
+          style={{ minHeight: 2 * typography.body.lineHeight }}
         >
           {errorText ?? hint}
         </AppText>
@@ -104,7 +107,6 @@ const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row', gap: spacing.lg },
   section: { flexShrink: 1, width: '100%', maxWidth: 360 },
   prompt: { gap: spacing.xs },
-  hint: { minHeight: 48 },
   dots: {
     flexDirection: 'row',
     justifyContent: 'center',

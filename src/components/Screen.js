@@ -12,6 +12,7 @@ export function Screen({
   contentWidth = 'list',
   isScrollable = true,
   isCentered = false,
+  scrollViewRef,
   footer,
   children,
 }) {
@@ -28,6 +29,7 @@ export function Screen({
       <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.body}>
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,

@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { createStylesHook, radii, useColors } from '../theme';
 
+// Near the edges or below the heading, where none looks like punctuation.
 const STARS = [
-  { left: '8%', top: '14%', width: 4 },
-  { left: '27%', top: '17%', width: 6 },
-  { left: '58%', top: '13%', width: 4 },
-  { left: '3%', top: '52%', width: 6 },
+  { left: '2%', top: '46%', width: 4 },
+  { left: '5%', top: '16%', width: 6 },
+  { left: '8%', top: '62%', width: 7 },
   { left: '16%', top: '70%', width: 4 },
-  { left: '96%', top: '42%', width: 4 },
+  { left: '78%', top: '56%', width: 4 },
   { left: '87%', top: '64%', width: 7 },
-  { left: '94%', top: '73%', width: 4 },
+  { left: '94%', top: '72%', width: 4 },
+  { left: '97%', top: '34%', width: 5 },
 ];
 
 export function SkyBackground({ hasStars = false }) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLayout } from '../hooks/useLayout';
 import { radii, spacing, useColors } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -8,6 +9,7 @@ import { SpeakerButton } from './SpeakerButton';
 /** A message to the child. Without backgroundColor it is a quiet footnote. */
 export function SpokenMessage({
   text,
+  spokenText = text,
   language,
   icon,
   variant = 'body',
@@ -15,6 +17,7 @@ export function SpokenMessage({
   isAnnounced = false,
 }) {
   const colors = useColors();
+  const { isVeryNarrow } = useLayout();
   const color = backgroundColor ? 'text' : 'textSecondary';
   useAnnouncement(isAnnounced ? text : null);
 
@@ -22,25 +25,33 @@ export function SpokenMessage({
     <View
       style={[
         styles.message,
+        !isVeryNarrow && styles.row,
         backgroundColor && styles.filled,
         { backgroundColor: colors[backgroundColor] },
       ]}
     >
-      {icon && <Icon name={icon} color={color} />}
-      <AppText variant={variant} color={color} style={styles.text}>
+      {icon && !isVeryNarrow && <Icon name={icon} color={color} />}
+      <AppText
+        variant={variant}
+        color={color}
+        accessibilityLanguage={language}
+        style={[styles.text, backgroundColor && styles.filledText]}
+      >
         {text}
       </AppText>
-      <SpeakerButton key={text} text={text} language={language} />
+      <SpeakerButton key={text} text={spokenText} language={language} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  row: { flexDirection: 'row' },
   filled: {
     padding: spacing.md,
     paddingLeft: spacing.lg,
     borderRadius: radii.lg,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
+  filledText: { flexGrow: 1 },
 });

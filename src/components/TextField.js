@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useTypography } from '../hooks/useTypography';
 import {
   createStylesHook,
   radii,
   spacing,
   touchTargets,
-  typography,
   useColors,
 } from '../theme';
 import { AppText } from './AppText';
@@ -24,11 +24,13 @@ export function TextField({
   label,
   errorText,
   accessory,
+  variant = 'reading',
   style,
   ...inputProps
 }) {
   const styles = useStyles();
   const colors = useColors();
+  const { fontFamily, fontSize } = useTypography()[variant];
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -42,6 +44,7 @@ export function TextField({
           onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
+            { fontFamily, fontSize },
             accessory && styles.inputWithAccessory,
             isFocused && styles.focused,
             errorText && styles.invalid,
@@ -67,11 +70,15 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
     color: colors.text,
-    fontFamily: typography.reading.fontFamily,
-    fontSize: typography.reading.fontSize,
   },
   inputWithAccessory: { paddingRight: touchTargets.child },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
-  accessory: { position: 'absolute', top: 0, right: 0 },
+  accessory: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+  },
 }));

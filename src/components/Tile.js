@@ -1,10 +1,20 @@
-import { createStylesHook, radii } from '../theme';
+import { createStylesHook, radii, useColors } from '../theme';
 import { Touchable } from './Touchable';
 
 /** A raised surface that a child can press. */
-export function Tile({ style, ...touchableProps }) {
+export function Tile({
+  backgroundColor = 'surface',
+  style,
+  ...touchableProps
+}) {
   const styles = useStyles();
-  return <Touchable style={[styles.tile, style]} {...touchableProps} />;
+  const colors = useColors();
+  return (
+    <Touchable
+      style={[styles.tile, { backgroundColor: colors[backgroundColor] }, style]}
+      {...touchableProps}
+    />
+  );
 }
 
 const useStyles = createStylesHook(colors => ({
@@ -13,6 +23,5 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 2,
     borderBottomWidth: 5,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
   },
 }));

@@ -2,7 +2,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors } from './colors';
 
 export { contentWidths, radii, spacing, touchTargets } from './spacing';
-export { tabletTypography, typography } from './typography';
+export { TABLET_SCALE, tabletTypography, typography } from './typography';
 
 export function useColors() {
   return useColorScheme() === 'dark' ? darkColors : lightColors;

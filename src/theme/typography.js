@@ -1,5 +1,5 @@
 // Android selects a font by file name, so no style sets fontWeight.
-export const fonts = {
+const fonts = {
   heading: 'Nunito-ExtraBold',
   regular: 'Andika',
   bold: 'Andika-Bold',
@@ -18,15 +18,15 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
 };
 
-const TABLET_FONT_SCALE = 1.25;
+export const TABLET_SCALE = 1.25;
 
 export const tabletTypography = Object.fromEntries(
   Object.entries(typography).map(([variant, style]) => [
     variant,
     {
       ...style,
-      fontSize: Math.round(style.fontSize * TABLET_FONT_SCALE),
-      lineHeight: Math.round(style.lineHeight * TABLET_FONT_SCALE),
+      fontSize: Math.round(style.fontSize * TABLET_SCALE),
+      lineHeight: Math.round(style.lineHeight * TABLET_SCALE),
     },
   ]),
 );

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SpokenMessage } from '../../components/SpokenMessage';
 import { Tabs } from '../../components/Tabs';
@@ -19,12 +18,13 @@ import { GenerationProgress } from './components/GenerationProgress';
 import { HelpButton } from './components/HelpButton';
 import { QuestionField } from './components/QuestionField';
 import { QuestionPicker } from './components/QuestionPicker';
+import { SendBar } from './components/SendBar';
 import { useResultNavigation } from './hooks/useResultNavigation';
 
 export function AskScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { isLandscapePhone } = useLayout();
+  const { isLandscapePhone, isNarrow } = useLayout();
   const isPreReader = useSelector(selectIsPreReader);
   const { draftText, isGeneratingCard } = useSelector(selectAsk);
   const draftErrorCode = useSelector(selectDraftErrorCode);
@@ -32,49 +32,51 @@ export function AskScreen() {
     selectAskMessageCode(state, Date.now()),
   );
   const [mode, setMode] = useState(isPreReader ? 'pick' : 'type');
+  const [topicId, setTopicId] = useState(null);
   const [pickedText, setPickedText] = useState(null);
   const isNavigating = useResultNavigation();
   const screenProps = { title: t('ask.title'), headerAction: <HelpButton /> };
-  const canSend = mode === 'pick' ? pickedText !== null : !draftErrorCode;
+  const isWaiting = isGeneratingCard || isNavigating;
+  const isTyping = mode === 'type';
+  const canSend = isTyping ? !draftErrorCode : pickedText !== null;
+
+  function changeTopic(nextTopicId) {
+    setTopicId(nextTopicId);
+    setPickedText(null);
+  }
 
   function submitQuestion() {
     if (canSend) {
-      dispatch(askQuestion(mode === 'pick' ? pickedText : draftText));
+      dispatch(askQuestion(isTyping ? draftText : pickedText));
       setPickedText(null);
     }
   }
 
-  if (isGeneratingCard || isNavigating) {
+  // The keys reset the scroll position.
+  if (isWaiting || messageCode) {
     return (
-      <Screen {...screenProps} contentWidth="form" isCentered>
-        <GenerationProgress />
-      </Screen>
-    );
-  }
-  if (messageCode) {
-    return (
-      <Screen {...screenProps}>
-        <AskMessage code={messageCode} />
+      <Screen key="message" {...screenProps}>
+        {isWaiting ? <GenerationProgress /> : <AskMessage code={messageCode} />}
       </Screen>
     );
   }
 
-  // In landscape, a phone's keyboard and a pinned button would hide the field.
-  const isSendButtonPinned = mode === 'pick' || !isLandscapePhone;
-  const sendButton = (
-    <Button
-      variant="yellow"
-      icon="paper-plane"
-      label={t('ask.send')}
-      isDisabled={!canSend}
-      onPress={submitQuestion}
+  const sendBar = (isTyping || topicId !== null) && (
+    <SendBar
+      canSend={canSend}
+      hasTopicsButton={!isTyping}
+      onSend={submitQuestion}
+      onShowTopics={() => changeTopic(null)}
     />
   );
+  // On a small screen, the keyboard and a pinned bar would hide the field.
+  const isSendBarInline = isTyping && (isLandscapePhone || isNarrow);
   return (
     <Screen
+      key={topicId}
       {...screenProps}
-      contentWidth={mode === 'pick' ? 'wide' : 'list'}
-      footer={isSendButtonPinned && sendButton}
+      contentWidth={isTyping ? 'list' : 'wide'}
+      footer={!isSendBarInline && sendBar}
     >
       <Tabs
         tabs={[
@@ -84,12 +86,17 @@ export function AskScreen() {
         selectedId={mode}
         onSelect={setMode}
       />
-      {mode === 'pick' ? (
-        <QuestionPicker pickedText={pickedText} onPick={setPickedText} />
-      ) : (
+      {isTyping ? (
         <QuestionField onSubmit={submitQuestion} />
+      ) : (
+        <QuestionPicker
+          topicId={topicId}
+          pickedText={pickedText}
+          onTopicChange={changeTopic}
+          onPick={setPickedText}
+        />
       )}
-      {!isSendButtonPinned && sendButton}
+      {isSendBarInline && sendBar}
       <SpokenMessage icon="eye-outline" text={t('ask.parentCanSee')} />
     </Screen>
   );

@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { CardBody } from '../../components/CardBody';
-import { CardPicture } from '../../components/CardPicture';
+import { CardLayout } from '../../components/CardLayout';
 import { Dialog } from '../../components/Dialog';
 import { ListGroup } from '../../components/ListGroup';
 import { InfoRow } from '../../components/ListRows';
-import { Screen } from '../../components/Screen';
 import { useDispatchWithToast } from '../../hooks/useDispatchWithToast';
 import { selectCardById } from '../../state/cards/cardsSlice';
 import { reportCard } from '../../state/questions/historyThunks';
 
-const PICTURE_SIZE = 280;
 const REPORT_REASONS = ['wrong', 'unsuitable'];
 
 export function CardReviewScreen({ route }) {
@@ -28,8 +26,8 @@ export function CardReviewScreen({ route }) {
   }));
 
   return (
-    <Screen
-      title={card.title}
+    <CardLayout
+      card={card}
       footer={
         <Button
           variant="outlined"
@@ -39,7 +37,6 @@ export function CardReviewScreen({ route }) {
         />
       }
     >
-      <CardPicture card={card} size={PICTURE_SIZE} />
       <CardBody card={card} variant="body" />
       {card.terms.length > 0 && (
         <ListGroup title={t('history.terms')}>
@@ -61,6 +58,6 @@ export function CardReviewScreen({ route }) {
           onClose={() => setIsReporting(false)}
         />
       )}
-    </Screen>
+    </CardLayout>
   );
 }

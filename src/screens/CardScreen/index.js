@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { CardBody } from '../../components/CardBody';
-import { CardPicture } from '../../components/CardPicture';
-import { Screen } from '../../components/Screen';
+import { CardLayout } from '../../components/CardLayout';
 import { SpokenMessage } from '../../components/SpokenMessage';
-import { useLayout } from '../../hooks/useLayout';
 import { recordEvent } from '../../state/analytics/analyticsThunks';
 import { selectCardById } from '../../state/cards/cardsSlice';
 import { downloadCardMedia } from '../../state/media/mediaThunks';
@@ -15,7 +13,7 @@ import { selectIsPreReader } from '../../state/profile/profileSlice';
 import { spacing } from '../../theme';
 import { Activities } from './components/Activities';
 import { ColoringPreview } from './components/ColoringPreview';
-import { PlayButton } from './components/PlayButton';
+import { useCardAudio } from './hooks/useCardAudio';
 
 export function CardScreen({ navigation, route }) {
   const { cardId } = route.params;
@@ -23,10 +21,7 @@ export function CardScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const card = useSelector(state => selectCardById(state, cardId));
   const isPreReader = useSelector(selectIsPreReader);
-  const { width, height, isLandscape } = useLayout();
-  const pictureSize = isLandscape
-    ? Math.min(width * 0.38, height * 0.5)
-    : Math.min(width - 2 * spacing.lg, height * 0.425);
+  const { isPlaying, togglePlayback } = useCardAudio(card);
 
   useEffect(() => {
     dispatch(recordEvent('card_opened'));
@@ -34,10 +29,20 @@ export function CardScreen({ navigation, route }) {
   }, [dispatch, cardId]);
 
   return (
-    <Screen
-      title={card.title}
+    <CardLayout
+      card={card}
       hasBackButton={false}
-      contentWidth={isLandscape ? 'wide' : 'reading'}
+      pictureAction={
+        card.audioFileName && (
+          <Button
+            variant="yellow"
+            icon={isPlaying ? 'stop' : 'play'}
+            label={isPlaying ? t('card.stop') : t('card.play')}
+            onPress={togglePlayback}
+            style={styles.playButton}
+          />
+        )
+      }
       footer={
         <View style={styles.exits}>
           <Button
@@ -57,32 +62,19 @@ export function CardScreen({ navigation, route }) {
         </View>
       }
     >
-      <View style={isLandscape ? styles.row : styles.column}>
-        <View style={[styles.picture, !isLandscape && styles.centered]}>
-          <CardPicture card={card} size={pictureSize} />
-          {card.audioFileName && <PlayButton fileName={card.audioFileName} />}
-        </View>
-        <View style={[styles.column, isLandscape && styles.textColumn]}>
-          <CardBody
-            card={card}
-            variant={isPreReader ? 'readingLarge' : 'reading'}
-          />
-          <SpokenMessage icon="sparkles-outline" text={t('card.disclaimer')} />
-          {card.coloringPage && <ColoringPreview card={card} />}
-          <Activities cardId={cardId} />
-        </View>
-      </View>
-    </Screen>
+      <CardBody
+        card={card}
+        variant={isPreReader ? 'readingLarge' : 'reading'}
+      />
+      <SpokenMessage icon="sparkles-outline" text={t('card.disclaimer')} />
+      {card.coloringPage && <ColoringPreview card={card} />}
+      <Activities cardId={cardId} />
+    </CardLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xl },
-  column: { gap: spacing.lg },
-  textColumn: { flex: 1 },
-  // Reserves the play button's room, so the text does not move when it appears.
-  picture: { paddingBottom: spacing.xl },
-  centered: { alignSelf: 'center' },
-  exits: { flexDirection: 'row', gap: spacing.md },
-  exit: { flexGrow: 1, flexShrink: 1 },
+  playButton: { minWidth: 160, paddingHorizontal: spacing.xl },
+  exits: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  exit: { flexGrow: 1 },
 });

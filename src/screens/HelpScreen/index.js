@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Mascot } from '../../components/Mascot';
 import { Screen } from '../../components/Screen';
 import { SpokenMessage } from '../../components/SpokenMessage';
@@ -11,16 +10,12 @@ import { Helpline } from './components/Helpline';
 export function HelpScreen() {
   const { t } = useTranslation();
   const { locale } = useServices();
-  const { height, isShort } = useLayout();
+  const { height, isShort, isNarrow } = useLayout();
   const helpline = HELPLINE_BY_REGION[locale.getRegionCode()];
 
   return (
-    <Screen title={t('help.title')}>
-      {!isShort && (
-        <View style={styles.mascot}>
-          <Mascot pose="caring" size={height * 0.15} />
-        </View>
-      )}
+    <Screen title={t('help.title')} isCentered>
+      {!isShort && !isNarrow && <Mascot pose="caring" size={height * 0.15} />}
       <SpokenMessage
         text={t('help.emergency')}
         variant="reading"
@@ -36,7 +31,3 @@ export function HelpScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  mascot: { alignItems: 'center' },
-});

@@ -1,5 +1,7 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { CardPicture } from '../../components/CardPicture';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -7,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SpokenMessage } from '../../components/SpokenMessage';
 import { useLayout } from '../../hooks/useLayout';
 import { selectCardById } from '../../state/cards/cardsSlice';
-import { spacing } from '../../theme';
+import { contentWidths, spacing } from '../../theme';
 import { QuizFeedback } from './components/QuizFeedback';
 import { QuizOption } from './components/QuizOption';
 import { QuizScore } from './components/QuizScore';
@@ -15,14 +17,20 @@ import { useQuiz } from './hooks/useQuiz';
 
 export function QuizScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { height, isShort, isTablet, isLandscape, isLandscapePhone } =
+  const { width, height, isShort, isTablet, isLandscape, isLandscapePhone } =
     useLayout();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef(null);
   const card = useSelector(state => selectCardById(state, route.params.cardId));
   const { itemIndex, chosenIndex, correctCount, chooseOption, showNextItem } =
     useQuiz(card.quiz);
   const item = card.quiz[itemIndex];
   const itemCount = card.quiz.length;
   const isAnswered = chosenIndex !== undefined;
+
+  function scrollToFeedback() {
+    scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  }
 
   if (!item) {
     return (
@@ -36,7 +44,7 @@ export function QuizScreen({ navigation, route }) {
     );
   }
 
-  const feedback = isAnswered && (
+  const feedback = (
     <QuizFeedback
       item={item}
       chosenIndex={chosenIndex}
@@ -49,7 +57,7 @@ export function QuizScreen({ navigation, route }) {
       key={itemIndex}
       title={t('quiz.title')}
       contentWidth={isLandscape ? 'wide' : 'list'}
-      footer={!isLandscapePhone && feedback}
+      scrollViewRef={scrollViewRef}
     >
       <ProgressBar
         label={t('quiz.progress', { itemNumber: itemIndex + 1, itemCount })}
@@ -58,7 +66,10 @@ export function QuizScreen({ navigation, route }) {
       <View style={[styles.item, isLandscape && styles.row]}>
         <View style={[styles.column, isLandscape && styles.half]}>
           {!isShort && (
-            <CardPicture card={card} size={height * (isTablet ? 0.3 : 0.14)} />
+            <CardPicture
+              card={card}
+              size={isTablet ? Math.max(width, height) * 0.31 : height * 0.14}
+            />
           )}
           {isLandscapePhone && isAnswered ? (
             feedback
@@ -86,6 +97,11 @@ export function QuizScreen({ navigation, route }) {
           ))}
         </View>
       </View>
+      {isAnswered && !isLandscapePhone && (
+        <View onLayout={scrollToFeedback} style={styles.feedback}>
+          {feedback}
+        </View>
+      )}
     </Screen>
   );
 }
@@ -95,4 +111,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
   column: { gap: spacing.md },
   half: { flex: 1 },
+  feedback: {
+    width: '100%',
+    maxWidth: contentWidths.list,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    marginTop: 'auto',
+  },
 });

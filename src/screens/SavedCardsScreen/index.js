@@ -11,8 +11,7 @@ import { selectCardsNewestFirst } from '../../state/cards/cardsSlice';
 import { spacing } from '../../theme';
 import { CardTile } from './components/CardTile';
 
-const MIN_COLUMN_COUNT = 2;
-const PHONE_COLUMN_WIDTH = 200;
+const PHONE_COLUMN_WIDTH = 160;
 const TABLET_COLUMN_WIDTH = 270;
 
 function renderCard({ item: card }) {
@@ -23,7 +22,7 @@ export function SavedCardsScreen() {
   const { t } = useTranslation();
   const cards = useSelector(selectCardsNewestFirst);
   const openAskScreen = useOpenAskScreen();
-  const { width, isTablet } = useLayout();
+  const { width, isTablet, isVeryNarrow } = useLayout();
   const columnWidth = isTablet ? TABLET_COLUMN_WIDTH : PHONE_COLUMN_WIDTH;
 
   if (cards.length === 0) {
@@ -46,7 +45,7 @@ export function SavedCardsScreen() {
         data={cards}
         keyExtractor={card => card.id}
         renderItem={renderCard}
-        numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / columnWidth))}
+        numColumns={isVeryNarrow ? 1 : Math.floor(width / columnWidth)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />

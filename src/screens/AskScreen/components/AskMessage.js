@@ -34,7 +34,7 @@ export function AskMessage({ code }) {
           variant="surface"
           icon="albums"
           label={t('savedCards.title')}
-          onPress={() => navigation.replace('SavedCards')}
+          onPress={() => navigation.popTo('SavedCards')}
         />
       </MascotMessage>
     );

@@ -1,33 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { DrawingAnimation } from '../../../components/DrawingAnimation';
-import { SpokenMessage } from '../../../components/SpokenMessage';
+import { MascotMessage } from '../../../components/MascotMessage';
 import { useLayout } from '../../../hooks/useLayout';
+import { contentWidths } from '../../../theme';
 import { SentQuestion } from './SentQuestion';
-
-const MAX_ANIMATION_WIDTH = 470;
 
 export function GenerationProgress() {
   const { t } = useTranslation();
-  const { width, height } = useLayout();
+  const { width, isLandscapePhone } = useLayout();
+  const animationWidth = Math.min(
+    width * (isLandscapePhone ? 0.33 : 0.85),
+    contentWidths.form,
+  );
   return (
-    <>
-      <View style={styles.animation}>
-        <DrawingAnimation
-          width={Math.min(width * 0.85, height * 0.6, MAX_ANIMATION_WIDTH)}
-        />
-      </View>
-      <SpokenMessage
-        text={t('ask.generating')}
-        variant="reading"
-        backgroundColor="surface"
-        isAnnounced
-      />
+    <MascotMessage
+      illustration={<DrawingAnimation width={animationWidth} />}
+      text={t('ask.generating')}
+    >
       <SentQuestion />
-    </>
+    </MascotMessage>
   );
 }
-
-const styles = StyleSheet.create({
-  animation: { alignItems: 'center' },
-});

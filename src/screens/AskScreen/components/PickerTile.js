@@ -4,10 +4,10 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Tile } from '../../../components/Tile';
 import { useLayout } from '../../../hooks/useLayout';
-import { createStylesHook, spacing } from '../../../theme';
+import { createStylesHook, radii, spacing } from '../../../theme';
 
 const MIN_PICTURE_SIZE = 48;
-// The header, tabs, footnote and Send button together.
+// The header, tabs, footnote and labels together.
 const CONTROLS_HEIGHT = 380;
 
 export function PickerTile({
@@ -20,7 +20,9 @@ export function PickerTile({
 }) {
   const styles = useStyles();
   const { height } = useLayout();
-  const size = Math.max(MIN_PICTURE_SIZE, (height - CONTROLS_HEIGHT) * 0.21);
+  const size = isHorizontal
+    ? MIN_PICTURE_SIZE
+    : Math.max(MIN_PICTURE_SIZE, (height - CONTROLS_HEIGHT) * 0.225);
   return (
     <Tile
       label={label}
@@ -65,12 +67,17 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'flex-start',
     gap: spacing.md,
     paddingVertical: 2,
-    paddingRight: spacing.xxl,
   },
   checkedTile: {
     borderColor: colors.yellowEdge,
     backgroundColor: colors.highlight,
   },
   label: { flexShrink: 1, maxWidth: '100%' },
-  checkmark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  checkmark: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -12,12 +12,12 @@ import {
   selectDraftErrorCode,
 } from '../../../state/ask/askSelectors';
 import { draftChanged, selectAsk } from '../../../state/ask/askSlice';
-import { spacing, typography } from '../../../theme';
+import { spacing } from '../../../theme';
 
 export function QuestionField({ onSubmit }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { height, isShort } = useLayout();
+  const { height, isShort, isNarrow } = useLayout();
   const { draftText } = useSelector(selectAsk);
   const characterCount = useSelector(selectDraftCharacterCount);
   const isTooLong = useSelector(selectDraftErrorCode) === 'question_too_long';
@@ -29,6 +29,7 @@ export function QuestionField({ onSubmit }) {
         placeholder={t('ask.placeholder')}
         value={draftText}
         onChangeText={text => dispatch(draftChanged(text))}
+        variant="readingLarge"
         multiline
         autoComplete="off"
         enterKeyHint="send"
@@ -51,9 +52,9 @@ export function QuestionField({ onSubmit }) {
           isAnnounced
         />
       )}
-      {!isShort && !isTooLong && (
+      {!isShort && !isNarrow && !isTooLong && (
         <View style={styles.mascot}>
-          <Mascot pose="curious" size={height * 0.22} />
+          <Mascot pose="curious" size={height * 0.16} />
         </View>
       )}
     </View>
@@ -64,7 +65,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: spacing.xs },
   input: {
     paddingTop: spacing.md,
-    fontSize: typography.readingLarge.fontSize,
     verticalAlign: 'top',
   },
   counter: { textAlign: 'right' },

@@ -1,8 +1,7 @@
-import { useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button } from '../../../components/Button';
 import { useLayout } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useServices';
 import { selectCatalogTopics } from '../../../state/ask/askSelectors';
@@ -10,18 +9,20 @@ import { spacing } from '../../../theme';
 import { splitIntoBatches } from '../../../utils/arrays';
 import { PickerTile } from './PickerTile';
 
-function getTopicColumnCount({ isLandscape, isLandscapePhone }) {
-  if (isLandscapePhone) {
-    return 6;
-  }
-  return isLandscape ? 3 : 2;
-}
+const TOPIC_COLORS = [
+  'primarySoft',
+  'highlight',
+  'violetSoft',
+  'dangerSoft',
+  'primarySoft',
+  'successSoft',
+];
 
-function getQuestionColumnCount({ isNarrow, isLandscapePhone }) {
-  if (isNarrow) {
+function getTopicColumnCount({ isLandscape, isVeryNarrow }) {
+  if (isVeryNarrow) {
     return 1;
   }
-  return isLandscapePhone ? 4 : 2;
+  return isLandscape ? 3 : 2;
 }
 
 function TileGrid({ columnCount, children }) {
@@ -32,16 +33,15 @@ function TileGrid({ columnCount, children }) {
   ));
 }
 
-export function QuestionPicker({ pickedText, onPick }) {
-  const { t, i18n } = useTranslation();
+export function QuestionPicker({ topicId, pickedText, onTopicChange, onPick }) {
+  const { i18n } = useTranslation();
   const { textToSpeech } = useServices();
   const layout = useLayout();
   const topics = useSelector(selectCatalogTopics);
-  const [openTopic, setOpenTopic] = useState(() =>
-    topics.find(({ questions }) =>
-      questions.some(question => question.text === pickedText),
-    ),
-  );
+  const openTopic = topics.find(topic => topic.id === topicId);
+
+  // Back leaves the open topic first, and Ask only from the list of topics.
+  usePreventRemove(topicId !== null, () => onTopicChange(null));
 
   // A device without a voice must still pick, with no error on each tap.
   function speakText(text) {
@@ -49,7 +49,7 @@ export function QuestionPicker({ pickedText, onPick }) {
   }
 
   function handleTopicPress(topic) {
-    setOpenTopic(topic);
+    onTopicChange(topic.id);
     speakText(topic.name);
   }
 
@@ -58,21 +58,18 @@ export function QuestionPicker({ pickedText, onPick }) {
     speakText(question.text);
   }
 
-  function closeTopic() {
-    setOpenTopic(undefined);
-    onPick(null);
-  }
-
   if (!openTopic) {
     return (
       <View style={styles.grid}>
         <TileGrid columnCount={getTopicColumnCount(layout)}>
-          {topics.map(topic => (
+          {topics.map((topic, index) => (
             <PickerTile
               key={topic.id}
               pictureId={topic.id}
               label={topic.name}
+              backgroundColor={TOPIC_COLORS[index]}
               textVariant={layout.isTablet ? 'title' : 'heading'}
+              isHorizontal={layout.isVeryNarrow || layout.isLandscapePhone}
               onPress={() => handleTopicPress(topic)}
             />
           ))}
@@ -81,30 +78,21 @@ export function QuestionPicker({ pickedText, onPick }) {
     );
   }
   return (
-    <View style={styles.grid}>
-      <View role="radiogroup" aria-label={openTopic.name} style={styles.grid}>
-        <TileGrid columnCount={getQuestionColumnCount(layout)}>
-          {openTopic.questions.map(question => (
-            <PickerTile
-              key={question.id}
-              role="radio"
-              pictureId={question.id}
-              label={question.text}
-              textVariant={layout.isTablet ? 'reading' : 'bodyBold'}
-              isHorizontal={layout.isNarrow}
-              isChecked={question.text === pickedText}
-              onPress={() => handleQuestionPress(question)}
-            />
-          ))}
-        </TileGrid>
-      </View>
-      <Button
-        variant="surface"
-        icon="grid"
-        label={t('ask.allTopics')}
-        onPress={closeTopic}
-        style={styles.topicsButton}
-      />
+    <View role="radiogroup" aria-label={openTopic.name} style={styles.grid}>
+      <TileGrid columnCount={layout.isNarrow ? 1 : 2}>
+        {openTopic.questions.map(question => (
+          <PickerTile
+            key={question.id}
+            role="radio"
+            pictureId={question.id}
+            label={question.text}
+            textVariant={layout.isTablet ? 'readingLarge' : 'bodyBold'}
+            isHorizontal={layout.isNarrow || layout.isLandscapePhone}
+            isChecked={question.text === pickedText}
+            onPress={() => handleQuestionPress(question)}
+          />
+        ))}
+      </TileGrid>
     </View>
   );
 }
@@ -112,5 +100,4 @@ export function QuestionPicker({ pickedText, onPick }) {
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, gap: spacing.sm },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
-  topicsButton: { alignSelf: 'center', paddingHorizontal: spacing.xxl },
 });

@@ -11,9 +11,24 @@ import { useLayout } from '../../../hooks/useLayout';
 import { spacing } from '../../../theme';
 
 const ACTIVITIES = [
-  { route: 'Coloring', labelKey: 'card.color', icon: 'color-palette' },
-  { route: 'Quiz', labelKey: 'quiz.title', icon: 'bulb' },
-  { route: 'Flashcards', labelKey: 'flashcards.title', icon: 'copy' },
+  {
+    route: 'Coloring',
+    labelKey: 'card.color',
+    icon: 'color-palette',
+    backgroundColor: 'highlight',
+  },
+  {
+    route: 'Quiz',
+    labelKey: 'quiz.title',
+    icon: 'bulb',
+    backgroundColor: 'primarySoft',
+  },
+  {
+    route: 'Flashcards',
+    labelKey: 'flashcards.title',
+    icon: 'copy',
+    backgroundColor: 'successSoft',
+  },
 ];
 
 export function Activities({ cardId }) {
@@ -43,10 +58,11 @@ export function Activities({ cardId }) {
         />
       )}
       <View style={[styles.list, !isNarrow && styles.row]}>
-        {ACTIVITIES.map(({ route, labelKey, icon }) => (
+        {ACTIVITIES.map(({ route, labelKey, icon, backgroundColor }) => (
           <Tile
             key={route}
             label={t(labelKey)}
+            backgroundColor={isLocked ? 'surface' : backgroundColor}
             accessibilityHint={isLocked ? t('card.locked') : undefined}
             onPress={() => openActivity(route)}
             style={[styles.tile, isNarrow ? styles.row : styles.columnTile]}
@@ -56,7 +72,9 @@ export function Activities({ cardId }) {
               size={34}
               color={isLocked ? 'inputBorder' : 'violet'}
             />
-            <AppText variant="label">{t(labelKey)}</AppText>
+            <AppText variant={isNarrow ? 'heading' : 'label'}>
+              {t(labelKey)}
+            </AppText>
             {isLocked && (
               <View style={styles.lock}>
                 <Icon name="lock-closed" size={16} color="textSecondary" />

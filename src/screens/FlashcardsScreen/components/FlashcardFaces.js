@@ -10,6 +10,7 @@ import { useLayout } from '../../../hooks/useLayout';
 import { createStylesHook, radii, spacing } from '../../../theme';
 
 const FLIP_DURATION_MS = 400;
+const MAX_SHORT_TERM_LENGTH = 10;
 
 function Face({ targetDegrees, style, children }) {
   const styles = useStyles();
@@ -36,10 +37,12 @@ export function FlashcardFaces({ flashcard, isFlipped }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isNarrow } = useLayout();
+  const isTermTooWide =
+    isNarrow && flashcard.term.length > MAX_SHORT_TERM_LENGTH;
   return (
     <>
       <Face targetDegrees={isFlipped ? 180 : 0} style={styles.front}>
-        <AppText variant={isNarrow ? 'readingLarge' : 'word'} isCentered>
+        <AppText variant={isTermTooWide ? 'readingLarge' : 'word'} isCentered>
           {flashcard.term}
         </AppText>
         <AppText color="textSecondary" isCentered>

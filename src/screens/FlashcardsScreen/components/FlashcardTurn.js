@@ -22,6 +22,7 @@ export function FlashcardTurn({ flashcard, onMark }) {
       <View style={isLandscapePhone && styles.wideCard}>
         <Touchable
           label={visibleText}
+          accessibilityLanguage={flashcard.language}
           accessibilityHint={t('flashcards.flipHint')}
           onPress={() => setFlipCount(flipCount + 1)}
           testID="flashcard"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { SpeakerButton } from '../../../components/SpeakerButton';
+import { SpokenMessage } from '../../../components/SpokenMessage';
 import { Surface } from '../../../components/Surface';
 import { spacing } from '../../../theme';
 
@@ -12,13 +12,13 @@ export function Helpline({ name, phoneNumber }) {
   const spokenDigits = phoneNumber.match(/\d/g).join(', ');
 
   return (
-    <Surface>
-      <View style={styles.row}>
-        <AppText variant="reading" style={styles.text}>
-          {text}
-        </AppText>
-        <SpeakerButton text={`${text} ${spokenDigits}`} />
-      </View>
+    <Surface style={styles.helpline}>
+      <SpokenMessage
+        text={text}
+        spokenText={`${text} ${spokenDigits}`}
+        variant="reading"
+        backgroundColor="surface"
+      />
       <AppText variant="display" color="violet" isCentered>
         {phoneNumber}
       </AppText>
@@ -27,6 +27,5 @@ export function Helpline({ name, phoneNumber }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  helpline: { gap: 0, padding: 0, paddingBottom: spacing.lg },
 });

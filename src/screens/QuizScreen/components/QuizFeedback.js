@@ -17,7 +17,7 @@ export function QuizFeedback({ item, chosenIndex, language, onNext }) {
         icon={isCorrect ? 'star' : 'bulb'}
         text={text}
         language={language}
-        variant="bodyBold"
+        variant="reading"
         backgroundColor={isCorrect ? 'successSoft' : 'highlight'}
         isAnnounced
       />

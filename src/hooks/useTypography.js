@@ -1,0 +1,6 @@
+import { tabletTypography, typography } from '../theme';
+import { useLayout } from './useLayout';
+
+export function useTypography() {
+  return useLayout().isTablet ? tabletTypography : typography;
+}

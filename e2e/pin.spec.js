@@ -20,16 +20,17 @@ test('five wrong PINs lock the keypad for 60 seconds', async ({
   app,
   page,
 }) => {
-  await page.clock.install();
+  await page.clock.install({ time: '2027-03-01T12:00Z' });
   await app.completeOnboarding();
+  await page.clock.pauseAt('2027-03-01T13:00Z');
 
   await enterWrongPinFiveTimes(app);
 
-  await expect(page.getByText(/Try again in (60|5\d) seconds/)).toBeVisible();
-  await page.clock.fastForward(50_000);
-  await expect(page.getByText(/Try again in (10|\d) seconds/)).toBeVisible();
+  await expect(app.getText('Try again in 60 seconds.')).toBeVisible();
+  await page.clock.fastForward(59_500);
+  await expect(app.getText('Try again in 1 second.')).toBeVisible();
   await expect(getDigitKey(page)).toBeDisabled();
-  await page.clock.fastForward(10_000);
+  await page.clock.fastForward(1000);
   await expect(getDigitKey(page)).toBeEnabled();
 });
 

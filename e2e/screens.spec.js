@@ -12,7 +12,19 @@ const DISPLAYS = {
   'tablet-landscape': { viewport: { width: 1366, height: 1024 } },
   'phone-landscape': { viewport: { width: 844, height: 390 } },
 };
-const TRANSITION_DURATION_MS = 500;
+const MIN_TOUCH_TARGET_SIZE = 44;
+
+// Stops the looping animations, which would never give two equal screenshots.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+async function saveStableScreenshot(page, path) {
+  let previous;
+  let current = await page.screenshot();
+  do {
+    previous = current;
+    current = await page.screenshot({ path });
+  } while (!current.equals(previous));
+}
 
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -36,6 +48,39 @@ function listClippedTexts(page) {
   );
 }
 
+function listBrokenWords(page) {
+  return page.locator('[dir="auto"]:visible').evaluateAll(elements =>
+    elements
+      .flatMap(element => [...element.childNodes])
+      .filter(node => node.nodeType === node.TEXT_NODE)
+      .flatMap(node =>
+        [...node.data.matchAll(/\p{L}{2,}/gu)].filter(({ 0: word, index }) => {
+          const range = document.createRange();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return range.getClientRects().length > 1;
+        }),
+      )
+      .map(([word]) => word),
+  );
+}
+
+function listSmallTargets(page) {
+  return page
+    .locator('[role=button], [role=radio], [role=checkbox], [role=tab]')
+    .filter({ visible: true })
+    .evaluateAll(
+      (elements, minSize) =>
+        elements
+          .filter(
+            ({ offsetWidth, offsetHeight }) =>
+              Math.min(offsetWidth, offsetHeight) < minSize,
+          )
+          .map(element => element.ariaLabel),
+      MIN_TOUCH_TARGET_SIZE,
+    );
+}
+
 for (const [displayName, displayOptions] of Object.entries(DISPLAYS)) {
   test.describe(displayName, () => {
     test.use(displayOptions);
@@ -46,14 +91,15 @@ for (const [displayName, displayOptions] of Object.entries(DISPLAYS)) {
       test(`${sequenceName} screens are accessible and unclipped`, async ({
         app,
         page,
-        fakeAi,
-      }) => {
+      }, testInfo) => {
         test.slow();
-        await visitScreens({ app, page, fakeAi }, async screenName => {
-          await page.waitForTimeout(TRANSITION_DURATION_MS);
-          await page.screenshot({
-            path: `test-results/screens/${displayName}/${sequenceName}-${screenName}.png`,
-          });
+        await visitScreens({ app, page }, async screenName => {
+          await saveStableScreenshot(
+            page,
+            `${testInfo.project.outputDir}/screens/${displayName}/${sequenceName}-${screenName}.png`,
+          );
+          expect.soft(await listBrokenWords(page), screenName).toEqual([]);
+          expect.soft(await listSmallTargets(page), screenName).toEqual([]);
           expect.soft(await listClippedTexts(page), screenName).toEqual([]);
           expect
             .soft(await listSeriousViolations(page), screenName)

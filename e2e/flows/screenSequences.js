@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { createLogin } from '../../test/app/testData';
+import { ColoringDriver } from './coloringDriver';
 
 // The longest name, the longest language and the longest cards.
 const PROFILE = { language: 'de', childName: 'Maximiliane-Wilhelma', age: 12 };
@@ -35,7 +36,7 @@ async function visitOnboarding({ app, page }, inspectScreen) {
   await inspectScreen('help');
 }
 
-async function visitChildScreens({ app, page, fakeAi }, inspectScreen) {
+async function visitChildScreens({ app, page }, inspectScreen) {
   await app.completeOnboarding(PROFILE);
   await app.tapButton('ask.title');
   await app.getControl('tab', 'ask.pick').tap();
@@ -46,15 +47,15 @@ async function visitChildScreens({ app, page, fakeAi }, inspectScreen) {
   await app.getControl('tab', 'ask.type').tap();
   await app.getField('ask.fieldLabel').fill('Wie funktionieren Magnete?');
   await inspectScreen('type');
-  await fakeAi.setStageBehavior('card_text', {
-    outcome: 'truncate',
-    delayMs: 2500,
-  });
+  const askRoutes = [];
+  await page.route('**/ask', route => askRoutes.push(route));
   await app.tapButton('ask.send');
+  await expect.poll(() => askRoutes.length).toBe(1);
   await inspectScreen('generating');
+  await askRoutes[0].abort();
   await expect(app.getButton('common.retry')).toBeVisible();
   await inspectScreen('ask-failed');
-  await fakeAi.resetBehavior();
+  await page.unroute('**/ask');
   await app.goBack();
   await app.createCards(QUESTIONS);
   const savedCards = await app.openSavedCards();
@@ -70,6 +71,8 @@ async function visitPaidScreens({ app, page }, inspectScreen) {
   await app.buySubscription();
   await inspectScreen('home');
   await app.askQuestion(QUESTIONS[2]);
+  await app.getButton('quiz.title').scrollIntoViewIfNeeded();
+  await inspectScreen('card');
   await app.tapButton('quiz.title');
   await inspectScreen('quiz');
   for (let itemIndex = 0; itemIndex < 3; itemIndex += 1) {
@@ -84,7 +87,7 @@ async function visitPaidScreens({ app, page }, inspectScreen) {
   await page.getByTestId('flashcard').tap();
   await inspectScreen('flashcard-back');
   await app.goBack();
-  await app.tapButton('card.color');
+  await new ColoringDriver(app).openPage();
   await inspectScreen('coloring');
 }
 
@@ -101,6 +104,13 @@ async function visitParentScreens({ app }, inspectScreen) {
     await inspectScreen(screenName);
     await app.goBack();
   }
+  await app.tapRow('settings.title');
+  await app.tapRow('consent.title');
+  await inspectScreen('consent');
+  await app.goBack();
+  await app.tapRow('pin.change');
+  await inspectScreen('change-pin');
+  await app.goBack(2);
   await app.tapRow('history.title');
   await app.tapButton('history.deleteQuestion', { text: QUESTIONS[1] });
   await inspectScreen('deletion');
@@ -127,7 +137,11 @@ async function visitAccountScreens({ app, page }, inspectScreen) {
   }
   await app.goBack();
   await app.signUp(login);
-  await app.openParentScreen('account.title');
+  await app.openParentScreen('subscription.title');
+  await app.getButton('subscription.buy').scrollIntoViewIfNeeded();
+  await inspectScreen('purchase');
+  await app.goBack();
+  await app.tapRow('account.title');
   await inspectScreen('account');
   await app.tapRow('accountDeletion.title');
   await inspectScreen('account-deletion');

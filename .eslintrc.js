@@ -137,7 +137,7 @@ module.exports = {
       },
     },
     {
-      files: [...TEST_FILES, 'test/**', 'integration/**'],
+      files: [...TEST_FILES, 'test/**', 'integration/**', 'store.benchmark.js'],
       env: { jest: true, node: true },
     },
     {

@@ -1,0 +1,6 @@
+module.exports = {
+  ...require('../../playwright.config'),
+  globalSetup: '../../e2e/support/globalSetup.js',
+  testDir: '.',
+  testMatch: 'captureScreenshots.js',
+};

@@ -92,13 +92,16 @@ describe.each(PLATFORMS)('on %s', platform => {
 
     expect(playback.message).toBe('Audio file could not be loaded');
   });
+});
 
-  it('rejects when decoding fails during playback', async () => {
-    const playback = await startAudio();
+// Android reports the same failure as a normal end.
+it('rejects when decoding fails during playback on ios', async () => {
+  mockPlatform('ios');
+  resetAudioDevice([FIRST_URI]);
+  const playback = createAudioPlayback().playAudio(FIRST_URI);
+  await flushPromises();
 
-    getPlayers()[0].onEnd(false);
-    await flushPromises();
+  getPlayers()[0].onEnd(false);
 
-    expect(playback.message).toBe('Audio file could not be decoded');
-  });
+  await expect(playback).rejects.toThrow('Audio file could not be decoded');
 });

@@ -1,16 +1,16 @@
+import { applyTimeout } from '../utils/timers';
+
 const LISTENER_TIMEOUT_MS = 1000;
 
 async function notifyListener(listener, error, isFatal) {
-  let timeoutId;
-  const timeout = new Promise(resolve => {
-    timeoutId = setTimeout(resolve, LISTENER_TIMEOUT_MS);
-  });
   try {
-    await Promise.race([listener(error, { isFatal }), timeout]);
+    await applyTimeout(
+      Promise.resolve(listener(error, { isFatal })),
+      LISTENER_TIMEOUT_MS,
+    );
   } catch {
-    // The listener's own failure must not replace the error being reported.
+    // The listener's failure or timeout must not replace the error being reported.
   }
-  clearTimeout(timeoutId);
 }
 
 function subscribeToUncaughtErrors(listener) {

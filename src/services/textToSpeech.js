@@ -1,6 +1,7 @@
 import Speech from '@mhpdev/react-native-speech';
 import { Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
+import { waitForDelay } from '../utils/timers';
 import { createExclusivePlayback } from './exclusivePlayback';
 
 const DEFAULT_LANGUAGE_TAGS = ['en-GB', 'de-DE', 'es-ES'];
@@ -45,7 +46,7 @@ function getSpeechOptions(voice) {
 // Android never starts an utterance that is queued while the previous one is still stopping.
 async function waitUntilIdle(signal) {
   while (!signal.aborted && (await Speech.isSpeaking())) {
-    await new Promise(resolve => setTimeout(resolve, IDLE_POLL_INTERVAL_MS));
+    await waitForDelay(IDLE_POLL_INTERVAL_MS);
   }
 }
 

@@ -1,23 +1,21 @@
-let stopCurrentPlayback = null;
+import { createExclusivePlayback } from '../../../src/services/exclusivePlayback';
 
-export const audioPlayback = {
-  playAudio(fileUri) {
-    stopCurrentPlayback?.();
-    return new Promise((resolve, reject) => {
-      const audio = new Audio(fileUri);
-      stopCurrentPlayback = () => {
-        audio.pause();
-        resolve();
-      };
-      audio.addEventListener('ended', () => resolve());
-      audio.addEventListener('error', () =>
-        reject(new Error(`Audio failed to load: fileUri=${fileUri}`)),
-      );
-      audio.play().catch(reject);
-    });
-  },
+function playFile(fileUri, signal) {
+  return new Promise((resolve, reject) => {
+    const audio = new Audio(fileUri);
+    signal.addEventListener('abort', () => audio.pause());
+    audio.addEventListener('ended', () => resolve());
+    audio.addEventListener('error', () =>
+      reject(new Error(`Audio failed to load: fileUri=${fileUri}`)),
+    );
+    audio.play().catch(reject);
+  });
+}
 
-  async stopAudio() {
-    stopCurrentPlayback?.();
-  },
-};
+export function createAudioPlayback() {
+  const { startPlayback, stopPlayback } = createExclusivePlayback();
+  return {
+    playAudio: fileUri => startPlayback(signal => playFile(fileUri, signal)),
+    stopAudio: stopPlayback,
+  };
+}

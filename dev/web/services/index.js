@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createFakeBilling } from '../../billing/fakeBilling';
 import { appReview } from './appReview';
-import { audioPlayback } from './audioPlayback';
+import { createAudioPlayback } from './audioPlayback';
 import { crashHandler } from './crashHandler';
 import { createFileStorage } from './fileStorage';
 import { locale } from './locale';
@@ -16,7 +16,7 @@ export async function createBrowserServices() {
     keyValueStorage: AsyncStorage,
     secureStorage,
     fileStorage: await createFileStorage(),
-    audioPlayback,
+    audioPlayback: createAudioPlayback(),
     textToSpeech: createTextToSpeech(),
     notifications,
     network,

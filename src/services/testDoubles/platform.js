@@ -3,7 +3,7 @@ import { AppState, Platform } from 'react-native';
 
 export const PLATFORMS = ['android', 'ios'];
 
-/** Sets Platform.OS, and returns a function that changes the app's state. */
+/** Sets Platform.OS, and returns `{ setAppState }`, which notifies AppState's listeners. */
 export function mockPlatform(platform) {
   const listeners = new Set();
   jest.replaceProperty(Platform, 'OS', platform);

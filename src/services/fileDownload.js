@@ -10,7 +10,7 @@ function getHeader(headers, lowerCaseName) {
   return headerName ? headers[headerName] : null;
 }
 
-async function runDownloadJob({ url, headers, path, signal }) {
+async function runDownloadJob({ url, headers, path }) {
   let responseHead;
   let failJob;
   const failure = new Promise((resolve, reject) => {
@@ -29,35 +29,21 @@ async function runDownloadJob({ url, headers, path, signal }) {
     resumable: () => failJob('Download was interrupted'),
   });
 
-  function stopJob(message) {
-    failJob(message);
+  const timeoutId = setTimeout(() => {
+    failJob(`Download timed out after ${DOWNLOAD_TIMEOUT_MS} ms`);
     RNFS.stopDownload(job.jobId);
-  }
-
-  function handleAbort() {
-    stopJob('Download was aborted');
-  }
-
-  const timeoutId = setTimeout(
-    () => stopJob(`Download timed out after ${DOWNLOAD_TIMEOUT_MS} ms`),
-    DOWNLOAD_TIMEOUT_MS,
-  );
-  signal?.addEventListener('abort', handleAbort);
+  }, DOWNLOAD_TIMEOUT_MS);
   try {
     const result = await Promise.race([failure, job.promise]);
     return { ...responseHead, ...result };
   } finally {
     clearTimeout(timeoutId);
-    signal?.removeEventListener('abort', handleAbort);
   }
 }
 
 /** `path` holds a complete body only when this resolves with statusCode 200. */
-export async function downloadToPath({ url, headers, path, signal }) {
-  if (signal?.aborted) {
-    throw new Error('Download was aborted');
-  }
-  const response = await runDownloadJob({ url, headers, path, signal });
+export async function downloadToPath({ url, headers, path }) {
+  const response = await runDownloadJob({ url, headers, path });
   const { statusCode, bytesWritten, contentLength } = response;
   // iOS resolves with bytesWritten 0 when it cannot store the body.
   if (
@@ -68,15 +54,9 @@ export async function downloadToPath({ url, headers, path, signal }) {
       `Download is incomplete: bytesWritten is ${bytesWritten}, contentLength is ${contentLength}`,
     );
   }
-  const retryAfterSeconds = parseInt(
-    getHeader(response.headers, 'retry-after'),
-    10,
-  );
+
   return {
     statusCode,
     contentType: getHeader(response.headers, 'content-type'),
-    retryAfterSeconds: Number.isNaN(retryAfterSeconds)
-      ? null
-      : retryAfterSeconds,
   };
 }

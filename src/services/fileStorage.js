@@ -101,10 +101,10 @@ export function createFileStorage() {
   }
 
   // The transfer runs outside the queue, where a slow network delays no other operation.
-  async function downloadFile({ url, headers, fileName, signal }) {
+  async function downloadFile({ url, headers, fileName }) {
     const path = await enqueueOperation(createTemporaryPath);
     try {
-      const response = await downloadToPath({ url, headers, path, signal });
+      const response = await downloadToPath({ url, headers, path });
       if (response.statusCode === 200) {
         await enqueueOperation(() => replaceFile(path, fileName));
       }

@@ -28,13 +28,12 @@ describe.each(PLATFORMS)('on %s', platform => {
     return fileStorage.readFile('page.txt', 'utf8');
   }
 
-  function downloadImage(response, signal) {
+  function downloadImage(response) {
     fileSystem.response = response;
     return fileStorage.downloadFile({
       url: 'https://api.wonderpip.test/media/1',
       headers: { Authorization: 'Bearer token' },
       fileName: 'image.jpg',
-      signal,
     });
   }
 
@@ -175,21 +174,9 @@ describe.each(PLATFORMS)('on %s', platform => {
         expect(response).toEqual({
           statusCode: 200,
           contentType: 'image/jpeg',
-          retryAfterSeconds: null,
         });
       },
     );
-
-    it('reads Retry-After from an empty response where the platform reports it', async () => {
-      const response = await downloadImage({
-        statusCode: 202,
-        headers: { 'Retry-After': '2' },
-      });
-
-      expect(response.retryAfterSeconds).toBe(
-        { android: 2, ios: null }[platform],
-      );
-    });
 
     it.each([202, 404, 500])(
       'stores nothing for status %i',
@@ -232,29 +219,12 @@ describe.each(PLATFORMS)('on %s', platform => {
       expect(download.message).toBe('Download timed out after 120000 ms');
     });
 
-    it('stops the transfer on abort', async () => {
-      const controller = new AbortController();
-      const download = downloadImage(
-        { body: 'pixels', failure: 'stall' },
-        controller.signal,
-      );
-      await flushPromises();
+    it('stops a transfer that timed out', async () => {
+      trackPromise(downloadImage({ body: 'pixels', failure: 'stall' }));
 
-      controller.abort();
+      await jest.advanceTimersByTimeAsync(120_000);
 
-      await expect(download).rejects.toThrow('Download was aborted');
       expect(fileSystem.downloadJobs[0].isStopped).toBe(true);
-    });
-
-    it('sends no request when the signal is already aborted', async () => {
-      const controller = new AbortController();
-      controller.abort();
-
-      await expect(
-        downloadImage({ body: 'pixels' }, controller.signal),
-      ).rejects.toThrow('Download was aborted');
-
-      expect(fileSystem.downloadJobs).toEqual([]);
     });
 
     it('does not list a transfer in progress', async () => {

@@ -40,6 +40,8 @@ export function Header({ title, hasBackButton = true, action }) {
             variant={isNarrow ? 'heading' : 'title'}
             color="onGradient"
             isCentered={!hasBackButton}
+            // Beside an action, a larger title would break inside a word.
+            allowFontScaling={!action}
             style={styles.title}
           >
             {title}

@@ -6,7 +6,7 @@ import { createStylesHook, radii, useColors } from '../theme';
 // Near the edges or below the heading, where none looks like punctuation.
 const STARS = [
   { left: '2%', top: '46%', width: 4 },
-  { left: '5%', top: '16%', width: 6 },
+  { left: '3%', top: '24%', width: 6 },
   { left: '8%', top: '62%', width: 7 },
   { left: '16%', top: '70%', width: 4 },
   { left: '78%', top: '56%', width: 4 },

@@ -67,6 +67,7 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'flex-start',
     gap: spacing.md,
     paddingVertical: 2,
+    paddingRight: spacing.lg,
   },
   checkedTile: {
     borderColor: colors.yellowEdge,

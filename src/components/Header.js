@@ -18,7 +18,7 @@ export function HeaderButton(iconButtonProps) {
   );
 }
 
-function BackButton() {
+export function BackButton() {
   const { t } = useTranslation();
   const goBack = useGoBack();
 

@@ -8,7 +8,7 @@ import { useDispatchWithToast } from '../../hooks/useDispatchWithToast';
 import { useTierDescription } from '../../hooks/useTierDescription';
 import { selectAccount } from '../../state/account/accountSlice';
 import { selectIsSessionExpired } from '../../state/account/sessionSlice';
-import { requestAppReview } from '../../state/device/deviceThunks';
+import { requestAppReview } from '../../state/device/reviewThunks';
 import {
   selectHasConsent,
   selectProfile,

@@ -1,5 +1,4 @@
 import { AppState } from 'react-native';
-import { AppError } from '../../utils/appError';
 import { recordCrash } from '../analytics/analyticsThunks';
 import {
   appBackgrounded,
@@ -44,15 +43,5 @@ export function subscribeToDevice() {
       unsubscribeFromErrors();
       appStateSubscription.remove();
     };
-  };
-}
-
-export function requestAppReview() {
-  return async (dispatch, getState, { appReview }) => {
-    try {
-      await appReview.requestReview();
-    } catch (error) {
-      throw new AppError('review_unavailable', error.message, { cause: error });
-    }
   };
 }

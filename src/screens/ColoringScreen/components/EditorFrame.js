@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { HeaderButton } from '../../../components/Header';
+import { BackButton } from '../../../components/Header';
 import { SkyBackground } from '../../../components/SkyBackground';
 import { SpokenMessage } from '../../../components/SpokenMessage';
-import { useGoBack } from '../../../hooks/useGoBack';
 import {
   contentWidths,
   createStylesHook,
@@ -22,9 +20,7 @@ export function EditorFrame({
   warning,
   children,
 }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const goBack = useGoBack();
   const { isLandscape, padding } = useEditorLayout();
   const mainAxis = isLandscape ? styles.row : null;
   const crossAxis = isLandscape ? null : styles.row;
@@ -41,11 +37,7 @@ export function EditorFrame({
         style={[styles.fill, mainAxis, sectionSpacing]}
       >
         <View style={[styles.actionBar, crossAxis]}>
-          <HeaderButton
-            icon="arrow-back"
-            label={t('common.back')}
-            onPress={goBack}
-          />
+          <BackButton />
           <View style={[crossAxis, { gap: padding * 0.75 }]}>{actions}</View>
         </View>
         <View style={[styles.fill, styles.content, mainAxis]}>

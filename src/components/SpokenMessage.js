@@ -35,7 +35,10 @@ export function SpokenMessage({
         variant={variant}
         color={color}
         accessibilityLanguage={language}
-        style={[styles.text, backgroundColor && styles.filledText]}
+        style={[
+          styles.text,
+          backgroundColor && !isVeryNarrow && styles.filledRowText,
+        ]}
       >
         {text}
       </AppText>
@@ -53,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
   },
   text: { flexShrink: 1, maxWidth: '100%' },
-  filledText: { flexGrow: 1 },
+  filledRowText: { flexGrow: 1 },
 });

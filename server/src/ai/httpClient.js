@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pRetry from 'p-retry';
+import { Agent, request } from 'undici';
 import { AiRefusalError, AiRequestError, AiResponseError } from './aiErrors.js';
 import { parseJson } from './responseParsing.js';
 
@@ -12,10 +13,12 @@ const REFUSAL_CODES = [
   'content_filter',
 ];
 
-async function readBody(response, { stage, maxByteCount }) {
+const dispatcher = new Agent();
+
+async function readBody(body, { stage, maxByteCount }) {
   const chunks = [];
   let byteCount = 0;
-  for await (const chunk of response.body ?? []) {
+  for await (const chunk of body) {
     byteCount += chunk.length;
     if (byteCount > maxByteCount) {
       throw new AiResponseError(
@@ -32,10 +35,7 @@ function createStatusError(stage, { status, headers, bytes }) {
   if (status === 400 && REFUSAL_CODES.includes(errorCode)) {
     return new AiRefusalError(stage);
   }
-  const retryAfterSeconds = Math.max(
-    Number(headers.get('retry-after')) || 0,
-    0,
-  );
+  const retryAfterSeconds = Math.max(Number(headers['retry-after']) || 0, 0);
   const isTransient = status === 408 || status === 429 || status >= 500;
   return new AiRequestError(`${stage} request failed with HTTP ${status}`, {
     isRetryable: isTransient && retryAfterSeconds <= MAX_RETRY_AFTER_SECONDS,
@@ -43,38 +43,38 @@ function createStatusError(stage, { status, headers, bytes }) {
   });
 }
 
-async function fetchResponse(
+// undici's request costs much less CPU than fetch. It also follows no redirect,
+// which would send the body to an unconfigured address.
+async function sendRequest(
   url,
-  requestInit,
+  requestOptions,
   { stage, maxByteCount, signal },
 ) {
   try {
-    // Following a redirect would send the body to an unconfigured address.
-    const response = await fetch(url, {
-      ...requestInit,
-      redirect: 'manual',
+    const { statusCode, headers, body } = await request(url, {
+      ...requestOptions,
+      dispatcher,
       signal,
     });
-    const bytes = await readBody(response, { stage, maxByteCount });
-    return { status: response.status, headers: response.headers, bytes };
+    const bytes = await readBody(body, { stage, maxByteCount });
+    return { status: statusCode, headers, bytes };
   } catch (error) {
     signal?.throwIfAborted();
-    // fetch reports every connection error as a TypeError.
-    if (error instanceof TypeError) {
-      throw new AiRequestError(
-        `${stage} connection failed with code ${error.cause?.code ?? 'unknown'}`,
-        { isRetryable: true },
-      );
+    if (error instanceof AiResponseError) {
+      throw error;
     }
-    throw error;
+    throw new AiRequestError(
+      `${stage} connection failed with code ${error.code ?? 'unknown'}`,
+      { isRetryable: true },
+    );
   }
 }
 
-function requestBytes(url, requestInit, options) {
+function requestBytes(url, requestOptions, options) {
   const { stage, signal } = options;
   return pRetry(
     async () => {
-      const response = await fetchResponse(url, requestInit, options);
+      const response = await sendRequest(url, requestOptions, options);
       if (response.status !== 200) {
         throw createStatusError(stage, response);
       }
@@ -96,8 +96,12 @@ function requestBytes(url, requestInit, options) {
   );
 }
 
-function getAuthorizationHeaders({ apiKey }) {
-  return apiKey ? { authorization: `Bearer ${apiKey}` } : {};
+function getServiceHeaders({ apiKey }) {
+  return {
+    // Some gateways reject a request that has no user-agent.
+    'user-agent': 'wonderpip-server',
+    ...(apiKey && { authorization: `Bearer ${apiKey}` }),
+  };
 }
 
 /** options is { stage, maxByteCount, signal }. Resolves with a Buffer. */
@@ -108,7 +112,7 @@ export function postJson(service, path, body, options) {
       method: 'POST',
       headers: {
         'content-type': 'application/json',
-        ...getAuthorizationHeaders(service),
+        ...getServiceHeaders(service),
       },
       body: JSON.stringify(body),
     },
@@ -126,7 +130,7 @@ export async function downloadFile(service, url, options) {
   }
   return requestBytes(
     resolvedUrl,
-    { headers: getAuthorizationHeaders(service) },
+    { headers: getServiceHeaders(service) },
     options,
   );
 }

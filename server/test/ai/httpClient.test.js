@@ -28,18 +28,14 @@ describe('requests', () => {
     expect(requests[0].headers.authorization).toBe('Bearer key-1');
   });
 
-  it('adds only content-type to the headers of fetch without an apiKey', async () => {
+  it('sends only protocol headers without an apiKey', async () => {
     const { requests } = await runModeration([ALLOW_RESPONSE]);
 
     expect(Object.keys(requests[0].headers).sort()).toEqual([
-      'accept',
-      'accept-encoding',
-      'accept-language',
       'connection',
       'content-length',
       'content-type',
       'host',
-      'sec-fetch-mode',
       'user-agent',
     ]);
   });

@@ -43,8 +43,8 @@ function createStatusError(stage, { status, headers, bytes }) {
   });
 }
 
-// undici's request costs much less CPU than fetch. It also follows no redirect,
-// which would send the body to an unconfigured address.
+// undici's request costs much less CPU than fetch. It follows no redirect, so
+// the body never reaches an unconfigured address.
 async function sendRequest(
   url,
   requestOptions,
@@ -98,6 +98,8 @@ function requestBytes(url, requestOptions, options) {
 
 function getServiceHeaders({ apiKey }) {
   return {
+    // undici's request does not decompress a response.
+    'accept-encoding': 'identity',
     // Some gateways reject a request that has no user-agent.
     'user-agent': 'wonderpip-server',
     ...(apiKey && { authorization: `Bearer ${apiKey}` }),

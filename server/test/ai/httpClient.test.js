@@ -32,12 +32,19 @@ describe('requests', () => {
     const { requests } = await runModeration([ALLOW_RESPONSE]);
 
     expect(Object.keys(requests[0].headers).sort()).toEqual([
+      'accept-encoding',
       'connection',
       'content-length',
       'content-type',
       'host',
       'user-agent',
     ]);
+  });
+
+  it('requests an uncompressed response', async () => {
+    const { requests } = await runModeration([ALLOW_RESPONSE]);
+
+    expect(requests[0].headers['accept-encoding']).toBe('identity');
   });
 
   it('does not follow a redirect', async () => {
